@@ -1,0 +1,57 @@
+import type { WallClockTime } from '../types/time';
+
+const DAY_MS = 86_400_000;
+
+// Constructing a formatter costs far more than using one.
+const formattersByZone = new Map<string, Intl.DateTimeFormat>();
+
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  let formatter = formattersByZone.get(timeZone);
+  if (!formatter) {
+    formatter = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+    });
+    formattersByZone.set(timeZone, formatter);
+  }
+  return formatter;
+}
+
+/** Returns the wall-clock time in `timeZone`, to the minute, encoded as if it were a UTC instant. */
+function getWallClockMs(epochMs: number, timeZone: string): number {
+  const text = getFormatter(timeZone).format(epochMs);
+  const [month, day, year, hour, minute] = (text.match(/\d+/g) ?? []).map(
+    Number,
+  );
+  // With `hour12: false`, some engines format midnight as hour 24.
+  return Date.UTC(year, month - 1, day, hour % 24, minute);
+}
+
+/** Uses `Intl` with an explicit zone because Hermes's `Date` keeps the zone of process start. */
+export function toWallClockTime(
+  epochMs: number,
+  timeZone: string,
+): WallClockTime {
+  return new Date(getWallClockMs(epochMs, timeZone)).toISOString().slice(0, 16);
+}
+
+/** A time that occurs twice resolves to its first instant; a skipped time moves forward by the gap. */
+export function toEpochMs(time: WallClockTime, timeZone: string): number {
+  const wallClockMs = Date.parse(`${time}:00Z`);
+  const applyOffsetAt = (probeMs: number): number =>
+    wallClockMs - (getWallClockMs(probeMs, timeZone) - probeMs);
+
+  const usingEarlierOffset = applyOffsetAt(wallClockMs - DAY_MS);
+  if (getWallClockMs(usingEarlierOffset, timeZone) === wallClockMs) {
+    return usingEarlierOffset;
+  }
+  const usingLaterOffset = applyOffsetAt(wallClockMs + DAY_MS);
+  const isSkippedTime =
+    getWallClockMs(usingLaterOffset, timeZone) !== wallClockMs;
+  return isSkippedTime ? usingEarlierOffset : usingLaterOffset;
+}
