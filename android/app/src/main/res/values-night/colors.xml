@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#F4A585</color>
+</resources>
