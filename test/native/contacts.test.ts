@@ -70,6 +70,20 @@ describe('contacts', () => {
     },
   );
 
+  it.each(['Oss Plumbing', '555 0100', 'mirel@example.com'])(
+    'discards %s as a given name substituted by Android',
+    async displayName => {
+      setOperatingSystem('android');
+      const { givenName } = await translateRecord({
+        displayName,
+        givenName: displayName,
+        familyName: '',
+        company: 'Oss Plumbing',
+      });
+      expect(givenName).toBeNull();
+    },
+  );
+
   it('offers no photo under iOS limited access', async () => {
     jest.mocked(check).mockResolvedValueOnce('limited');
     const { photoReference } = await translateRecord();

@@ -22,6 +22,20 @@ function toLabelledValue(label: string | null, value: string): LabelledValue {
   return { label: label?.toLowerCase() ?? '', value };
 }
 
+/** Android fills a missing given name with the display name, which can be one of these values. */
+function toGivenName(contact: Contact): string | null {
+  const { givenName, displayName, company, phoneNumbers, emailAddresses } =
+    contact;
+  const substitutes = [
+    company,
+    ...phoneNumbers.map(phone => phone.number),
+    ...emailAddresses.map(address => address.email),
+  ];
+  const isSubstituted =
+    givenName === displayName && substitutes.includes(givenName);
+  return givenName && !isSubstituted ? givenName : null;
+}
+
 function toBirthday({ birthday }: Contact): DeviceContact['birthday'] {
   if (!birthday) {
     return null;
@@ -36,7 +50,7 @@ function toDeviceContact(
 ): DeviceContact {
   return {
     displayName: contact.displayName || null,
-    givenName: contact.givenName || null,
+    givenName: toGivenName(contact),
     middleName: contact.middleName || null,
     familyName: contact.familyName || null,
     company: contact.company || null,
