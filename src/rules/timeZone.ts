@@ -1,6 +1,5 @@
+import { DAY_MS } from '../constants/time';
 import type { WallClockTime } from '../types/time';
-
-const DAY_MS = 86_400_000;
 
 // Constructing a formatter costs far more than using one.
 const formattersByZone = new Map<string, Intl.DateTimeFormat>();
