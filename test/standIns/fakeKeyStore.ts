@@ -1,0 +1,22 @@
+import type { KeyStore } from '../../src/platform/keyStore';
+
+export class FakeKeyStore implements KeyStore {
+  key: string | null = null;
+  /** iOS rejects when the Keychain fails; Android reports an absent key. */
+  failureMode: 'none' | 'rejects' | 'readsNull' = 'none';
+
+  async readKey(): Promise<string | null> {
+    if (this.failureMode === 'rejects') {
+      throw new Error('Keychain status -25308');
+    }
+    return this.failureMode === 'readsNull' ? null : this.key;
+  }
+
+  async writeKey(key: string): Promise<void> {
+    this.key = key;
+  }
+
+  async deleteKey(): Promise<void> {
+    this.key = null;
+  }
+}
