@@ -20,90 +20,93 @@ export interface Query<Result> {
   ): Promise<Result>;
 }
 
-export interface QueryState<Result> {
-  /** Undefined until the first successful read. */
-  data: Result | undefined;
-  hasFailed: boolean;
-}
-
 /** Keeps the result of one query current while it has subscribers. */
-export class LiveQuery<Result> {
-  private readonly state = new Observable<QueryState<Result>>({
-    data: undefined,
-    hasFailed: false,
-  });
-  private readonly database: Database;
-  private readonly query: Query<Result>;
-  private readonly onInactive: () => void;
-  private subscriberCount = 0;
-  private stopWatching = (): void => undefined;
-
-  constructor(
-    database: Database,
-    query: Query<Result>,
-    onInactive: () => void,
-  ) {
-    this.database = database;
-    this.query = query;
-    this.onInactive = onInactive;
-  }
-
-  getState = (): QueryState<Result> => this.state.getValue();
-
-  subscribe = (listener: () => void): (() => void) => {
-    const unsubscribe = this.state.subscribe(listener);
-    this.subscriberCount += 1;
-    if (this.subscriberCount === 1) {
-      this.stopWatching = this.database.subscribe(this.query.tables, change =>
-        this.refresh(change),
-      );
-      this.refresh();
-    }
-    return () => {
-      unsubscribe();
-      this.subscriberCount -= 1;
-      if (this.subscriberCount === 0) {
-        this.stopWatching();
-        this.onInactive();
-      }
-    };
-  };
-
-  refresh(change?: DatabaseChange): Promise<void> {
-    const { read, update } = this.query;
-    return this.database.read(async reader => {
-      const { data: previous, hasFailed } = this.getState();
-      try {
-        const canUpdate =
-          update && change && previous !== undefined && !hasFailed;
-        const data = await (canUpdate
-          ? update(reader, previous, change)
-          : read(reader));
-        this.state.setValue({ data, hasFailed: false });
-      } catch {
-        this.state.setValue({ data: previous, hasFailed: true });
-      }
-    });
-  }
+export interface LiveQuery<Result> {
+  /** Returns undefined until the first successful read. */
+  getResult(): Result | undefined;
+  subscribe(listener: () => void): () => void;
+  refreshResult(): Promise<void>;
 }
 
 export class LiveQueryCache {
+  /** The keys of the active queries whose last read failed. */
+  readonly failedKeys = new Observable<string[]>([]);
   private readonly database: Database;
-  private readonly liveQueriesByKey = new Map<string, unknown>();
+  private readonly liveQueriesByKey = new Map<string, LiveQuery<unknown>>();
 
   constructor(database: Database) {
     this.database = database;
   }
 
   getLiveQuery<Result>(query: Query<Result>): LiveQuery<Result> {
-    if (!this.liveQueriesByKey.has(query.key)) {
-      this.liveQueriesByKey.set(
-        query.key,
-        new LiveQuery(this.database, query, () =>
-          this.liveQueriesByKey.delete(query.key),
-        ),
-      );
+    const liveQuery =
+      this.liveQueriesByKey.get(query.key) ?? this.createLiveQuery(query);
+    this.liveQueriesByKey.set(query.key, liveQuery);
+    return liveQuery as LiveQuery<Result>;
+  }
+
+  retryFailedQueries(): void {
+    this.failedKeys
+      .getValue()
+      .forEach(key => this.liveQueriesByKey.get(key)?.refreshResult());
+  }
+
+  private hasFailed(key: string): boolean {
+    return this.failedKeys.getValue().includes(key);
+  }
+
+  private setFailed(key: string, hasFailed: boolean): void {
+    if (hasFailed !== this.hasFailed(key)) {
+      const otherKeys = this.failedKeys
+        .getValue()
+        .filter(otherKey => otherKey !== key);
+      this.failedKeys.setValue(hasFailed ? [...otherKeys, key] : otherKeys);
     }
-    return this.liveQueriesByKey.get(query.key) as LiveQuery<Result>;
+  }
+
+  private createLiveQuery<Result>({
+    key,
+    tables,
+    read,
+    update,
+  }: Query<Result>): LiveQuery<Result> {
+    const result = new Observable<Result | undefined>(undefined);
+    let subscriberCount = 0;
+    let stopWatching: (() => void) | undefined;
+
+    const refreshResult = (change?: DatabaseChange): Promise<void> =>
+      this.database.read(async reader => {
+        const previous = result.getValue();
+        const canUpdate =
+          update && change && previous !== undefined && !this.hasFailed(key);
+        try {
+          result.setValue(
+            await (canUpdate ? update(reader, previous, change) : read(reader)),
+          );
+          this.setFailed(key, false);
+        } catch {
+          this.setFailed(key, subscriberCount > 0);
+        }
+      });
+
+    const subscribe = (listener: () => void): (() => void) => {
+      const unsubscribe = result.subscribe(listener);
+      subscriberCount += 1;
+      if (subscriberCount === 1) {
+        stopWatching = this.database.subscribe(tables, refreshResult);
+        refreshResult();
+      }
+      return () => {
+        unsubscribe();
+        subscriberCount -= 1;
+        if (subscriberCount === 0) {
+          stopWatching?.();
+          this.liveQueriesByKey.delete(key);
+          this.setFailed(key, false);
+        }
+      };
+    };
+
+    return { getResult: result.getValue, subscribe, refreshResult };
   }
 }

@@ -10,11 +10,11 @@ describe('live queries', () => {
   async function watchQuery(query) {
     const liveQuery = runtime.liveQueries.getLiveQuery(query);
     liveQuery.subscribe(() => undefined);
-    const readState = async () => {
+    const readResult = async () => {
       await runtime.database.waitUntilIdle();
-      return liveQuery.getState();
+      return liveQuery.getResult();
     };
-    return { initialState: await readState(), readState };
+    return { initialResult: await readResult(), readResult };
   }
 
   beforeEach(async () => {
@@ -26,38 +26,38 @@ describe('live queries', () => {
   });
 
   it('does not read the circle again when a note is saved', async () => {
-    const { initialState, readState } = await watchQuery(circleQuery);
+    const { initialResult, readResult } = await watchQuery(circleQuery);
     await saveNote(
       runtime,
       { id: 'note', friendId: 'mirel' },
       { body: 'Hello', color: 'mint' },
     );
-    expect(await readState()).toBe(initialState);
+    expect(await readResult()).toBe(initialResult);
   });
 
   it('replaces only the row of the friend who changed', async () => {
-    const { initialState, readState } = await watchQuery(circleQuery);
+    const { initialResult, readResult } = await watchQuery(circleQuery);
     await markCaughtUp(runtime, 'mirel');
-    const [fenn, mirel] = (await readState()).data;
-    expect(fenn).toBe(initialState.data[0]);
+    const [fenn, mirel] = await readResult();
+    expect(fenn).toBe(initialResult[0]);
     expect(mirel.lastContactAt).toBe('2027-03-01');
   });
 
   it('sorts again after a rename', async () => {
-    const { readState } = await watchQuery(circleQuery);
+    const { readResult } = await watchQuery(circleQuery);
     await saveFriendForm(runtime, { name: 'Ada' });
-    expect((await readState()).data.map(({ name }) => name)).toEqual([
+    expect((await readResult()).map(({ name }) => name)).toEqual([
       'Ada',
       'Fenn',
     ]);
   });
 
   it('reports a failed read', async () => {
-    const { initialState } = await watchQuery({
+    await watchQuery({
       key: 'broken',
       tables: [],
       read: reader => reader.select('SELECT * FROM missing'),
     });
-    expect(initialState).toEqual({ data: undefined, hasFailed: true });
+    expect(runtime.liveQueries.failedKeys.getValue()).toEqual(['broken']);
   });
 });

@@ -74,9 +74,8 @@ export async function pickBackup<Result>(
       directory,
       ...inspectArchiveEntries(entries, await files.getFreeBytes()),
     });
-  } catch (error) {
+  } finally {
     await discardTemporaryPath(context, directory);
-    throw error;
   }
 }
 

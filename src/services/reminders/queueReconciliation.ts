@@ -1,7 +1,10 @@
 import type { AppPlatform } from '../../platform/platform';
 import type { ScheduledNotification } from '../../platform/reminderScheduler';
 import { indexById } from '../../rules/collections';
-import type { QueuePlan } from '../../rules/reminders/queuePlan';
+import {
+  QUEUE_CAPACITY,
+  type QueuePlan,
+} from '../../rules/reminders/queuePlan';
 
 interface ReconciliationInput {
   plan: QueuePlan;
@@ -26,9 +29,9 @@ export async function reconcileQueue(
   { scheduler, systemClock }: AppPlatform,
   { plan, pending, rescheduleAll }: ReconciliationInput,
 ): Promise<{ hasFailed: boolean }> {
-  let hasFailed = false;
+  let failureCount = 0;
   const recordFailure = (): 'failed' => {
-    hasFailed = true;
+    failureCount += 1;
     return 'failed';
   };
 
@@ -44,15 +47,25 @@ export async function reconcileQueue(
   }
 
   const pendingById = indexById(pending);
+  // A notification that could not be cancelled still occupies its slot.
+  let occupiedSlotCount =
+    pending.filter(({ id }) => retainedIds.has(id)).length + failureCount;
   let isDenied = false;
   for (const notification of plan.notifications) {
     const { id, fireAt, title, body, repeatYearly } = notification;
     const existing = pendingById.get(id);
     const isCurrent =
       existing !== undefined && isSameNotification(existing, notification);
-    if ((isCurrent && !rescheduleAll) || fireAt <= systemClock.getEpochMs()) {
+    const hasSlot =
+      existing !== undefined || occupiedSlotCount < QUEUE_CAPACITY;
+    if (
+      (isCurrent && !rescheduleAll) ||
+      !hasSlot ||
+      fireAt <= systemClock.getEpochMs()
+    ) {
       continue;
     }
+    occupiedSlotCount += existing ? 0 : 1;
     // An existing id is overwritten, not cancelled: on Android a late cancel can delete its successor.
     const result: string = isDenied
       ? 'denied'
@@ -64,5 +77,5 @@ export async function reconcileQueue(
       await scheduler.cancel(id).catch(recordFailure);
     }
   }
-  return { hasFailed };
+  return { hasFailed: failureCount > 0 };
 }
