@@ -1,6 +1,7 @@
 import { NOTE_COLOR_IDS, PALETTE_IDS } from '../constants/recordOptions';
 import type { Friend, NoteColorId } from '../types/records';
-import type { Instant } from '../types/time';
+import type { Day, Instant, WallClockTime } from '../types/time';
+import { addDays, buildWallClockTime } from './calendar';
 import { hashText } from './text';
 
 /** Picks one of `options` from a record's id: varied between records, and stable for each. */
@@ -40,4 +41,9 @@ export function createBlankFriend(id: string, createdAt: Instant): Friend {
     createdAt,
     updatedAt: createdAt,
   };
+}
+
+/** A nudge is due at 9:00 AM on the day after its event. */
+export function getDefaultNudgeTime(eventDay: Day): WallClockTime {
+  return buildWallClockTime(addDays(eventDay, 1));
 }

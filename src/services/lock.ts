@@ -74,3 +74,10 @@ export async function setHideNames(
     await clearAllDeliveredNotifications(context.platform);
   }
 }
+
+export async function canOfferLock(context: ServiceContext): Promise<boolean> {
+  return (
+    !(await readSettings(context)).lockEnabled &&
+    context.platform.biometrics.hasEnrolledBiometrics()
+  );
+}

@@ -57,7 +57,7 @@ function decodeQuotedPrintable(value: string, parameterText: string): string {
   // Android encodes each component separately, so there an encoded semicolon is not a separator.
   const hasPlainSeparators = value.includes(';');
   return value.replace(/(?:=[0-9A-F]{2})+/gi, encodedRun => {
-    const binary = unescape(encodedRun.replace(/=/g, '%'));
+    const binary = unescape(encodedRun.replaceAll('=', '%'));
     const text = LATIN_1_CHARSET.test(parameterText)
       ? binary.replace(/[\x80-\x9F]/g, REPLACEMENT_CHARACTER)
       : decodeUtf8(binary) ?? REPLACEMENT_CHARACTER;

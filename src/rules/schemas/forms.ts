@@ -212,3 +212,27 @@ export function createCaptureFormSchema(now: WallClockTime) {
       );
     });
 }
+
+/** The passwords are nested because forms trim their top-level text, and a password is kept as typed. */
+export const exportFormSchema = z
+  .object({
+    isProtected: z.boolean(),
+    secret: z.object({ password: z.string(), confirmation: z.string() }),
+  })
+  .superRefine(({ isProtected, secret }, context) => {
+    reportProblem(
+      context,
+      'secret.password',
+      isProtected && secret.password === '' && 'Password is required',
+    );
+    reportProblem(
+      context,
+      'secret.confirmation',
+      isProtected &&
+        secret.confirmation !== secret.password &&
+        "The passwords don't match",
+    );
+  })
+  .transform(({ isProtected, secret }) => ({
+    password: isProtected ? secret.password : null,
+  }));

@@ -1,0 +1,74 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CARD_RADIUS, GUTTER, TAB_BAR_CLEARANCE } from '../../constants/layout';
+import type { ToastMessage } from '../../context/overlayContext';
+import { createStylesHook } from '../../hooks/createStylesHook';
+import AppText from '../AppText';
+import FadeInView from '../FadeInView';
+import Touchable from '../Touchable';
+
+interface ToastProps {
+  message: ToastMessage;
+  onHide(): void;
+}
+
+const TOAST_TIMEOUT_MS = 7000;
+
+const Toast = ({ message, onHide }: ToastProps) => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message.text);
+    const timer = setTimeout(onHide, TOAST_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [message, onHide]);
+
+  const handleUndo = (): void => {
+    onHide();
+    message.onUndo?.();
+  };
+
+  return (
+    <FadeInView
+      role="status"
+      style={[styles.toast, { bottom: insets.bottom + TAB_BAR_CLEARANCE - 8 }]}
+    >
+      <AppText size={14} style={styles.text}>
+        {message.text}
+      </AppText>
+      {message.onUndo && (
+        <Touchable style={styles.undoButton} onPress={handleUndo}>
+          <AppText font="bold" style={styles.undoText}>
+            Undo
+          </AppText>
+        </Touchable>
+      )}
+    </FadeInView>
+  );
+};
+
+export default Toast;
+
+const useStyles = createStylesHook(theme => ({
+  toast: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: GUTTER,
+    borderRadius: CARD_RADIUS,
+    backgroundColor: theme.text,
+  },
+
+  text: { flex: 1, paddingVertical: 14, color: theme.page },
+
+  undoButton: { alignItems: 'center', justifyContent: 'center' },
+
+  undoText: { color: theme.page, textDecorationLine: 'underline' },
+}));

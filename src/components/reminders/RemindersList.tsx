@@ -1,0 +1,83 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import Bell from 'lucide-react-native/icons/bell';
+
+import { GUTTER } from '../../constants/layout';
+import { useToday } from '../../context/TodayProvider';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import {
+  getReminderKey,
+  listAllReminders,
+} from '../../rules/reminders/reminderList';
+import { insertSectionTitles } from '../../rules/reminders/reminderSections';
+import {
+  allDatesQuery,
+  circleQuery,
+  scheduledNudgesQuery,
+  waitingGiftCountsQuery,
+} from '../../services/queries/circleQueries';
+import EmptyState from '../EmptyState';
+import ScreenList from '../ScreenList';
+import SectionTitle from '../SectionTitle';
+import ReminderRow from './ReminderRow';
+
+const RemindersList = () => {
+  const today = useToday();
+  const friends = useLiveQuery(circleQuery);
+  const nudges = useLiveQuery(scheduledNudgesQuery);
+  const giftCounts = useLiveQuery(waitingGiftCountsQuery);
+  const specialDates = useLiveQuery(allDatesQuery);
+  const items = useMemo(
+    () =>
+      friends &&
+      specialDates &&
+      nudges &&
+      insertSectionTitles(
+        listAllReminders({ friends, specialDates, nudges }, today),
+        today,
+      ),
+    [friends, nudges, specialDates, today],
+  );
+
+  if (!items) {
+    return null;
+  }
+  return (
+    <ScreenList
+      gutter={0}
+      data={items}
+      keyExtractor={item =>
+        item.kind === 'sectionTitle' ? item.title : getReminderKey(item)
+      }
+      getItemType={item => (item.kind === 'sectionTitle' ? 'title' : 'row')}
+      renderItem={({ item }) =>
+        item.kind === 'sectionTitle' ? (
+          <View style={styles.inset}>
+            <SectionTitle title={item.title} count={item.count} />
+          </View>
+        ) : (
+          <ReminderRow
+            reminder={item}
+            waitingGiftCount={giftCounts?.get(item.friend.id) ?? 0}
+          />
+        )
+      }
+      ListEmptyComponent={
+        <View style={styles.inset}>
+          <EmptyState
+            Icon={Bell}
+            title="Nothing to remember yet"
+            message="Give someone a check-in rhythm, a birthday or a nudge, and it will wait for you here."
+          />
+        </View>
+      }
+    />
+  );
+};
+
+export default RemindersList;
+
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: GUTTER },
+});

@@ -1,0 +1,16 @@
+import { createContext, useContext } from 'react';
+
+/** Returns a context and a hook that reads it, and throws outside its provider. */
+export function createRequiredContext<Value>(contextName: string) {
+  const Context = createContext<Value | null>(null);
+
+  function useRequiredValue(): Value {
+    const value = useContext(Context);
+    if (value === null) {
+      throw new Error(`${contextName} was read outside its provider`);
+    }
+    return value;
+  }
+
+  return [Context, useRequiredValue] as const;
+}

@@ -1,0 +1,33 @@
+import { useRef } from 'react';
+
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+
+import { useDialogs } from './useDialogs';
+import { useUnfinishedTask } from './useUnfinishedTask';
+
+/** Asks before a screen with unsaved changes closes. Returns the function that lifts the guard. */
+export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
+  const navigation = useNavigation();
+  const { showMessage } = useDialogs();
+  const isLiftedRef = useRef(false);
+
+  useUnfinishedTask(hasUnsavedChanges);
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    const mayLeave =
+      isLiftedRef.current ||
+      (await showMessage({
+        title: 'Discard your changes?',
+        message: "What you entered here hasn't been saved.",
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      }));
+    if (mayLeave) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return () => {
+    isLiftedRef.current = true;
+  };
+}

@@ -1,0 +1,20 @@
+import { useEffect } from 'react';
+
+import {
+  Easing,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+/** Runs from 0 to 1 after mounting. Reanimated jumps to 1 if the system reduces motion. */
+export function useEntranceProgress(durationMs: number): SharedValue<number> {
+  const progress = useSharedValue(0);
+  useEffect(() => {
+    progress.value = withTiming(1, {
+      duration: durationMs,
+      easing: Easing.out(Easing.cubic),
+    });
+  }, [durationMs, progress]);
+  return progress;
+}

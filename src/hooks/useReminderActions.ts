@@ -1,0 +1,60 @@
+import { useMemo } from 'react';
+
+import { useRuntime } from '../context/runtimeContext';
+import { formatLongDay } from '../rules/dateFormat';
+import { getSnoozeDay } from '../rules/reminders/reminderList';
+import {
+  completeReminder,
+  snoozeReminder,
+} from '../services/reminders/reminderActions';
+import type { Reminder } from '../types/reminders';
+import { useActions } from './useActions';
+import { useDialogs } from './useDialogs';
+import { useMarkCaughtUp } from './useMarkCaughtUp';
+
+const SNOOZE_OPTIONS = [
+  { value: 1, title: '1 day' },
+  { value: 3, title: '3 days' },
+  { value: 7, title: '1 week' },
+];
+
+export function useReminderActions() {
+  const runtime = useRuntime();
+  const { runUndoableAction } = useActions();
+  const { chooseOption } = useDialogs();
+  const markFriendCaughtUp = useMarkCaughtUp();
+
+  return useMemo(() => {
+    function markDone(reminder: Reminder): void {
+      if (reminder.kind === 'checkIn') {
+        markFriendCaughtUp(reminder.friend);
+      } else {
+        runUndoableAction(
+          () => completeReminder(runtime, reminder),
+          'Marked done',
+        );
+      }
+    }
+
+    async function chooseSnooze(reminder: Reminder): Promise<void> {
+      const today = runtime.clock.getToday();
+      const formatSnoozeDay = (dayCount: number): string =>
+        formatLongDay(getSnoozeDay(reminder, today, dayCount), today);
+      const dayCount = await chooseOption(
+        'Snooze for',
+        SNOOZE_OPTIONS.map(option => ({
+          ...option,
+          hint: `Until ${formatSnoozeDay(option.value)}`,
+        })),
+      );
+      if (dayCount) {
+        await runUndoableAction(
+          () => snoozeReminder(runtime, reminder, dayCount),
+          `Snoozed until ${formatSnoozeDay(dayCount)}`,
+        );
+      }
+    }
+
+    return { markDone, chooseSnooze };
+  }, [chooseOption, markFriendCaughtUp, runUndoableAction, runtime]);
+}

@@ -1,0 +1,60 @@
+import { useWatch } from 'react-hook-form';
+
+import FormColorField from '../components/form/FormColorField';
+import FormLayout from '../components/form/FormLayout';
+import NotePaperField from '../components/notes/NotePaperField';
+import { NOTE_COLORS } from '../data/palettes';
+import { useActions } from '../hooks/useActions';
+import { useChildRecordForm } from '../hooks/useChildRecordForm';
+import { useLifecycleListener } from '../hooks/useLifecycleListener';
+import { saveWithoutClosing } from '../hooks/useRecordForm';
+import { getDefaultNoteColor } from '../rules/recordDefaults';
+import { noteFormSchema } from '../rules/schemas/forms';
+import { deleteNote, saveNote } from '../services/notes';
+import type { ScreenProps } from '../types/navigation';
+
+const NoteFormScreen = ({ route }: ScreenProps<'NoteForm'>) => {
+  const { record } = route.params;
+  const { runAction } = useActions();
+  const { form, layoutProps } = useChildRecordForm({
+    ...route.params,
+    recordNoun: 'note',
+    createSchema: () => noteFormSchema,
+    createDefaults: noteId => ({
+      body: record?.body ?? '',
+      color: record?.color ?? getDefaultNoteColor(noteId),
+    }),
+    saveRecord: saveNote,
+    deleteRecord: deleteNote,
+  });
+  const colorId = useWatch({ control: form.control, name: 'color' });
+  const { isDirty } = form.formState;
+
+  // The system may end a backgrounded app without notice.
+  useLifecycleListener(state => {
+    if (state !== 'active' && isDirty) {
+      runAction(() => saveWithoutClosing(form, layoutProps.onSave));
+    }
+  });
+
+  return (
+    <FormLayout {...layoutProps}>
+      <NotePaperField
+        form={form}
+        name="body"
+        label="Note"
+        colorId={colorId}
+        height={240}
+        autoFocus={!record}
+      />
+      <FormColorField
+        form={form}
+        name="color"
+        label="Colour"
+        colorsById={NOTE_COLORS}
+      />
+    </FormLayout>
+  );
+};
+
+export default NoteFormScreen;
