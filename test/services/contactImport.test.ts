@@ -152,12 +152,10 @@ describe('contact import', () => {
   });
 
   it('refuses an oversized file without copying it', async () => {
-    jest
-      .spyOn(app.device.documents, 'pickDocument')
-      .mockResolvedValue({
-        uri: 'content://large',
-        size: MAX_VCARD_FILE_BYTES + 1,
-      });
+    jest.spyOn(app.device.documents, 'pickDocument').mockResolvedValue({
+      uri: 'content://large',
+      size: MAX_VCARD_FILE_BYTES + 1,
+    });
     await expect(loadVcardCandidates(app.runtime)).rejects.toThrow(
       'larger than 50 MB',
     );

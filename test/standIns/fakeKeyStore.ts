@@ -5,6 +5,8 @@ export class FakeKeyStore implements KeyStore {
   /** iOS rejects when the Keychain fails; Android reports an absent key. */
   failureMode: 'none' | 'rejects' | 'readsNull' = 'none';
 
+  onChange?: () => void;
+
   async readKey(): Promise<string | null> {
     if (this.failureMode === 'rejects') {
       throw new Error('Keychain status -25308');
@@ -14,9 +16,11 @@ export class FakeKeyStore implements KeyStore {
 
   async writeKey(key: string): Promise<void> {
     this.key = key;
+    this.onChange?.();
   }
 
   async deleteKey(): Promise<void> {
     this.key = null;
+    this.onChange?.();
   }
 }
