@@ -71,7 +71,7 @@ export default defineConfig(({ mode }) => {
         plugins: [libraryWorklets],
       },
     },
-    server: { host: '127.0.0.1' },
+    server: { host: '127.0.0.1', port: 5327 },
     build: {
       outDir: '../build/preview',
       emptyOutDir: true,

@@ -120,6 +120,7 @@ export function createPreviewControls(
     ),
     pressBackButton: defineControl(() => lifecycle.pressBackButton()),
     listSystemCalls: defineControl(device.listSystemCalls),
+    waitUntilSettled,
   };
 }
 

@@ -87,7 +87,11 @@ export function createBrowserDevice(query: URLSearchParams) {
   }
 
   keyStore.key = saved.key ?? null;
-  keyStore.onChange = saveDevice;
+  // An unreadable key stays so until the app replaces it.
+  keyStore.onChange = () => {
+    setOptions({ key: 'readable' });
+    saveDevice();
+  };
   notifications.pendingNotifications = saved.pending ?? [];
   notifications.deliveredNotifications = saved.delivered ?? [];
   setOptions(saved.options ?? {});

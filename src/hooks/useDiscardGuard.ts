@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 
@@ -11,7 +11,13 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   const { showMessage } = useDialogs();
   const isLiftedRef = useRef(false);
 
-  useUnfinishedTask(hasUnsavedChanges);
+  // A note that was saved automatically is still being written.
+  const [hasBeenEdited, setHasBeenEdited] = useState(false);
+  if (hasUnsavedChanges && !hasBeenEdited) {
+    setHasBeenEdited(true);
+  }
+  useUnfinishedTask(hasBeenEdited);
+
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     const mayLeave =
       isLiftedRef.current ||

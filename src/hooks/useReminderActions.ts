@@ -1,5 +1,7 @@
 import { useMemo } from 'react';
 
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+
 import { useRuntime } from '../context/runtimeContext';
 import { formatLongDay } from '../rules/dateFormat';
 import { getSnoozeDay } from '../rules/reminders/reminderList';
@@ -44,6 +46,7 @@ export function useReminderActions() {
         'Snooze for',
         SNOOZE_OPTIONS.map(option => ({
           ...option,
+          Icon: AlarmClock,
           hint: `Until ${formatSnoozeDay(option.value)}`,
         })),
       );

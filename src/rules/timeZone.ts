@@ -4,20 +4,27 @@ import type { WallClockTime } from '../types/time';
 // Constructing a formatter costs far more than using one.
 const formattersByZone = new Map<string, Intl.DateTimeFormat>();
 
-function getFormatter(timeZone: string): Intl.DateTimeFormat {
-  let formatter = formattersByZone.get(timeZone);
-  if (!formatter) {
-    formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hour12: false,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-    });
-    formattersByZone.set(timeZone, formatter);
+const FORMAT_OPTIONS = {
+  hour12: false,
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+} as const;
+
+function createFormatter(timeZone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...FORMAT_OPTIONS, timeZone });
+  } catch {
+    // Hermes can reject the system's name for a renamed zone. The default is that same system zone.
+    return new Intl.DateTimeFormat('en-US', FORMAT_OPTIONS);
   }
+}
+
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  const formatter = formattersByZone.get(timeZone) ?? createFormatter(timeZone);
+  formattersByZone.set(timeZone, formatter);
   return formatter;
 }
 

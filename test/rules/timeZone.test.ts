@@ -29,6 +29,12 @@ describe('time zone conversion', () => {
     ).toBe('2027-03-02T00:00');
   });
 
+  it('uses the system zone if the engine rejects its name', () => {
+    expect(toEpochMs('2027-03-01T09:00', 'Asia/Renamed')).toBe(
+      new Date(2027, 2, 1, 9).getTime(),
+    );
+  });
+
   it('finds 09:00 on any day in any zone', () => {
     fc.assert(
       fc.property(dayArbitrary, timeZoneArbitrary, (day, timeZone) => {

@@ -1,7 +1,9 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 
+import { useTheme } from '../../hooks/useTheme';
 import AppText from '../AppText';
 import ErrorText from '../ErrorText';
 import IconButton from '../IconButton';
@@ -28,6 +30,8 @@ const ChoiceField = ({
   onClear,
 }: ChoiceFieldProps) => {
   const fieldStyles = useFieldStyles();
+  const theme = useTheme();
+  const isClearable = onClear !== undefined && valueText !== null;
   return (
     <View style={[fieldStyles.container, style]}>
       <View
@@ -46,8 +50,13 @@ const ChoiceField = ({
             {label}
           </AppText>
           <AppText style={fieldStyles.value}>{valueText ?? ' '}</AppText>
+          {!isClearable && (
+            <View style={styles.chevron}>
+              <ChevronDown size={16} color={theme.muted} />
+            </View>
+          )}
         </Touchable>
-        {onClear && valueText !== null && (
+        {isClearable && (
           <IconButton
             label={`Clear ${label.toLowerCase()}`}
             Icon={X}
@@ -68,4 +77,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
 
   pressableArea: { flex: 1 },
+
+  chevron: { position: 'absolute', top: 9, right: 12 },
 });

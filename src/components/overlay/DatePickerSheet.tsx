@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { usePlatform } from '../../context/applicationContext';
-import { useLifecycleListener } from '../../hooks/useLifecycleListener';
 import { useTheme } from '../../hooks/useTheme';
 import type { DatePickerProps } from '../../platform/components';
 import Button from '../Button';
@@ -21,13 +20,6 @@ const DatePickerSheet = ({ request, onClose }: DatePickerSheetProps) => {
   const { presentation, Component: Picker } = usePlatform().datePicker;
   const { isDark } = useTheme();
   const [value, setValue] = useState(request.value);
-
-  // A system dialog would draw above the lock cover.
-  useLifecycleListener(state => {
-    if (state === 'background' && presentation === 'dialog') {
-      onClose();
-    }
-  });
 
   if (presentation === 'dialog') {
     return (

@@ -15,7 +15,8 @@ interface ToastProps {
   onHide(): void;
 }
 
-const TOAST_TIMEOUT_MS = 7000;
+const MESSAGE_TIMEOUT_MS = 4500;
+const UNDO_TIMEOUT_MS = 7000;
 
 const Toast = ({ message, onHide }: ToastProps) => {
   const styles = useStyles();
@@ -23,7 +24,10 @@ const Toast = ({ message, onHide }: ToastProps) => {
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message.text);
-    const timer = setTimeout(onHide, TOAST_TIMEOUT_MS);
+    const timer = setTimeout(
+      onHide,
+      message.onUndo ? UNDO_TIMEOUT_MS : MESSAGE_TIMEOUT_MS,
+    );
     return () => clearTimeout(timer);
   }, [message, onHide]);
 
@@ -35,7 +39,11 @@ const Toast = ({ message, onHide }: ToastProps) => {
   return (
     <FadeInView
       role="status"
-      style={[styles.toast, { bottom: insets.bottom + TAB_BAR_CLEARANCE - 8 }]}
+      style={[
+        styles.toast,
+        !message.onUndo && styles.passive,
+        { bottom: insets.bottom + TAB_BAR_CLEARANCE - 8 },
+      ]}
     >
       <AppText size={14} style={styles.text}>
         {message.text}
@@ -65,6 +73,8 @@ const useStyles = createStylesHook(theme => ({
     borderRadius: CARD_RADIUS,
     backgroundColor: theme.text,
   },
+
+  passive: { pointerEvents: 'none' },
 
   text: { flex: 1, paddingVertical: 14, color: theme.page },
 

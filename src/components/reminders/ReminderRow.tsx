@@ -44,6 +44,11 @@ const ReminderRow = ({ reminder, waitingGiftCount }: ReminderRowProps) => {
   const { markDone, chooseSnooze } = useReminderActions();
   const { title, detail } = describeReminder(reminder, today, waitingGiftCount);
 
+  const handleOpen = () =>
+    navigation.navigate('Friend', {
+      friendId: reminder.friend.id,
+      initialTab: reminder.kind === 'checkIn' ? 'Overview' : 'Dates',
+    });
   const handleDone = () => markDone(reminder);
   const handleSnooze = () => chooseSnooze(reminder);
   const handleMorePress = async (): Promise<void> => {
@@ -60,35 +65,33 @@ const ReminderRow = ({ reminder, waitingGiftCount }: ReminderRowProps) => {
       onDone={handleDone}
       onSnooze={handleSnooze}
     >
-      <ListRow
-        leading={<GlyphDisc Icon={getReminderIcon(reminder)} />}
-        title={title}
-        subtitle={
-          reminder.time < today ? (
-            <AppText size={14} font="bold" tone="attention">
-              {detail}
-            </AppText>
-          ) : (
-            detail
-          )
-        }
-        action={
-          <IconButton
-            label={`More actions for ${title}`}
-            Icon={Ellipsis}
-            size={22}
-            tone="muted"
-            onPress={handleMorePress}
-          />
-        }
-        style={styles.row}
-        onPress={() =>
-          navigation.navigate('Friend', {
-            friendId: reminder.friend.id,
-            initialTab: reminder.kind === 'checkIn' ? 'Overview' : 'Dates',
-          })
-        }
-      />
+      {isRevealed => (
+        <ListRow
+          leading={<GlyphDisc Icon={getReminderIcon(reminder)} />}
+          title={title}
+          subtitle={
+            reminder.time < today ? (
+              <AppText size={14} font="bold" tone="attention">
+                {detail}
+              </AppText>
+            ) : (
+              detail
+            )
+          }
+          action={
+            <IconButton
+              label={`More actions for ${title}`}
+              Icon={Ellipsis}
+              size={22}
+              tone="muted"
+              onPress={handleMorePress}
+            />
+          }
+          style={styles.row}
+          // The end of a swipe must not also count as a press.
+          onPress={() => !isRevealed && handleOpen()}
+        />
+      )}
     </SwipeableRow>
   );
 };

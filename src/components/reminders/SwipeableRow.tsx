@@ -1,4 +1,4 @@
-import { useRef, type PropsWithChildren } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useRecyclingState } from '@shopify/flash-list';
@@ -9,7 +9,8 @@ import Swipeable, {
 import { createStylesHook } from '../../hooks/createStylesHook';
 import SwipeActions from './SwipeActions';
 
-interface SwipeableRowProps extends PropsWithChildren {
+interface SwipeableRowProps {
+  children(isRevealed: boolean): ReactNode;
   /** Changes when the list recycles this row for another reminder. */
   rowKey: string;
   onDone(): void;
@@ -53,7 +54,9 @@ const SwipeableRow = ({
       onSwipeableOpenStartDrag={() => setIsRevealed(true)}
       onSwipeableClose={() => setIsRevealed(false)}
     >
-      <View style={isRevealed && styles.revealedRow}>{children}</View>
+      <View style={isRevealed && styles.revealedRow}>
+        {children(isRevealed)}
+      </View>
     </Swipeable>
   );
 };
@@ -63,6 +66,5 @@ export default SwipeableRow;
 const useStyles = createStylesHook(theme => ({
   actions: { flexDirection: 'row', width: 160 },
 
-  // The end of a swipe must not also count as a press on the row.
-  revealedRow: { backgroundColor: theme.surface, pointerEvents: 'box-only' },
+  revealedRow: { backgroundColor: theme.surface },
 }));
