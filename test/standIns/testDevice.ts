@@ -22,6 +22,11 @@ import { NodeFileSystem } from './nodeFileSystem';
 import { SqlCipherDriver } from './sqlCipherDriver';
 import type { ByteStore } from './zipArchive';
 
+export async function waitForBackgroundWork(runtime: Runtime): Promise<void> {
+  await runtime.reminderQueue.flushTopUp();
+  await runtime.storageLock.waitUntilIdle();
+}
+
 /** A simulated phone on Node. Its storage, key and notifications outlive each app process. */
 export class TestDevice {
   epochMs = Date.parse('2027-03-01T08:00:00Z');
@@ -93,8 +98,7 @@ export class TestDevice {
     wrapPlatform?: (platform: AppPlatform) => AppPlatform,
   ): Promise<Runtime> {
     const runtime = await this.startProcess(wrapPlatform).startRuntime();
-    await runtime.reminderQueue.flushTopUp();
-    await runtime.storageLock.waitUntilIdle();
+    await waitForBackgroundWork(runtime);
     return runtime;
   }
 
