@@ -106,3 +106,9 @@ body {
 [data-testid='private-content'][aria-hidden='true'] {
   visibility: hidden;
 }
+
+/* A covered screen keeps its layout on a phone. Without one, its lists would render every row. */
+#phone [style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -16,10 +16,7 @@ const renderTabBar = (props: BottomTabBarProps) => (
 );
 
 const MainTabs = () => (
-  <Tabs.Navigator
-    tabBar={renderTabBar}
-    screenOptions={{ headerShown: false, freezeOnBlur: true }}
-  >
+  <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
     <Tabs.Screen name="Circle" component={HomeScreen} />
     <Tabs.Screen name="Reminders" component={RemindersScreen} />
     <Tabs.Screen name="Settings" component={SettingsScreen} />

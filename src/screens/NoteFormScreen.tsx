@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import { useWatch } from 'react-hook-form';
 
 import FormColorField from '../components/form/FormColorField';
@@ -13,9 +15,13 @@ import { noteFormSchema } from '../rules/schemas/forms';
 import { deleteNote, saveNote } from '../services/notes';
 import type { ScreenProps } from '../types/navigation';
 
+// As much of the window as stays visible above the keyboard.
+const PAPER_HEIGHT_SHARE = 0.38;
+
 const NoteFormScreen = ({ route }: ScreenProps<'NoteForm'>) => {
   const { record } = route.params;
   const { runAction } = useActions();
+  const { height: windowHeight } = useWindowDimensions();
   const { form, layoutProps } = useChildRecordForm({
     ...route.params,
     recordNoun: 'note',
@@ -44,7 +50,7 @@ const NoteFormScreen = ({ route }: ScreenProps<'NoteForm'>) => {
         name="body"
         label="Note"
         colorId={colorId}
-        height={240}
+        height={windowHeight * PAPER_HEIGHT_SHARE}
         autoFocus={!record}
       />
       <FormColorField

@@ -16,7 +16,7 @@ test('a fresh install reaches 30 people with birthdays and a rhythm in six taps'
   await app.getControl(/^Amara/, 'checkbox').waitFor();
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(0);
   await app.tapControl('Everyone with a birthday');
-  await app.tapControl(/^Check-in rhythm/);
+  await app.tapControl(/^Rhythm/);
   await app.selectOption('Monthly');
   await app.tapControl('Add 30 people');
   await app.tapControl('OK');

@@ -19,7 +19,7 @@ interface ImportFooterProps {
 
 const CHOICE_FIELDS = [
   { name: 'relationship', label: 'Relationship', options: RELATIONSHIPS },
-  { name: 'rhythm', label: 'Check-in rhythm', options: RHYTHMS },
+  { name: 'rhythm', label: 'Rhythm', options: RHYTHMS },
 ] as const;
 
 const ImportFooter = ({ selectedCount, onImport }: ImportFooterProps) => {

@@ -78,14 +78,16 @@ const DossierEntryRow = ({
         <AppText size={14} tone="muted" style={styles.key}>
           {entry.key}
         </AppText>
-        {isAllergy(entry) && <TriangleAlert size={16} color={theme.danger} />}
-        <AppText
-          font="bold"
-          tone={isAllergy(entry) ? 'danger' : 'text'}
-          style={styles.value}
-        >
-          {entry.value}
-        </AppText>
+        <View style={styles.valueLine}>
+          {isAllergy(entry) && <TriangleAlert size={16} color={theme.danger} />}
+          <AppText
+            font="bold"
+            tone={isAllergy(entry) ? 'danger' : 'text'}
+            style={styles.value}
+          >
+            {entry.value}
+          </AppText>
+        </View>
       </Touchable>
       <IconButton
         label={`More actions for ${entry.key}`}
@@ -107,11 +109,20 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    alignContent: 'center',
+    flexWrap: 'wrap',
+    columnGap: 6,
     paddingVertical: 4,
   },
 
-  key: { width: '31%' },
+  key: { minWidth: '31%', maxWidth: '100%' },
 
-  value: { flex: 1 },
+  valueLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    maxWidth: '100%',
+  },
+
+  value: { flexShrink: 1 },
 });

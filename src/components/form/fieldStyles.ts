@@ -34,5 +34,11 @@ export const useFieldStyles = createStylesHook(theme => ({
     color: theme.text,
   },
 
-  multilineValue: { minHeight: 100, textAlignVertical: 'top' },
+  // Text that scrolls would run under the label, so this input starts below it.
+  multilineValue: {
+    minHeight: 76,
+    marginTop: 0,
+    paddingTop: 0,
+    textAlignVertical: 'top',
+  },
 }));

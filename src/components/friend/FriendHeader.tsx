@@ -79,5 +79,5 @@ export default FriendHeader;
 const styles = StyleSheet.create({
   body: { gap: 10, paddingHorizontal: GUTTER, paddingBottom: 12 },
 
-  buttons: { flexDirection: 'row', gap: 8 },
+  buttons: { flexDirection: 'row', gap: 5 },
 });

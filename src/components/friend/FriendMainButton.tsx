@@ -77,5 +77,5 @@ const FriendMainButton = ({ activeTab }: { activeTab: FriendTabName }) => {
 export default FriendMainButton;
 
 const styles = StyleSheet.create({
-  button: { flex: 1, paddingHorizontal: 8 },
+  button: { flex: 1, gap: 3, paddingHorizontal: 2 },
 });

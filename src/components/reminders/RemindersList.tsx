@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Bell from 'lucide-react-native/icons/bell';
@@ -24,7 +24,8 @@ import ReminderRow from './ReminderRow';
 
 const RemindersList = () => {
   const today = useToday();
-  const friends = useLiveQuery(circleQuery);
+  // Deferred, so that rebuilding this list never delays a catch-up made on another screen.
+  const friends = useDeferredValue(useLiveQuery(circleQuery));
   const nudges = useLiveQuery(scheduledNudgesQuery);
   const giftCounts = useLiveQuery(waitingGiftCountsQuery);
   const specialDates = useLiveQuery(allDatesQuery);
@@ -67,7 +68,7 @@ const RemindersList = () => {
         <View style={styles.inset}>
           <EmptyState
             Icon={Bell}
-            title="Nothing to remember yet"
+            title="All quiet for now"
             message="Give someone a check-in rhythm, a birthday or a nudge, and it will wait for you here."
           />
         </View>

@@ -27,6 +27,8 @@ interface PhotoViewerProps {
   onClose(): void;
 }
 
+const LONG_CAPTION_LENGTH = 60;
+
 const PhotoViewer = ({
   friendId,
   initialIndex,
@@ -71,7 +73,7 @@ const PhotoViewer = ({
             <View style={styles.fill}>
               <AppText
                 font="script"
-                size={26}
+                size={photo.caption.length > LONG_CAPTION_LENGTH ? 19 : 26}
                 isCentered
                 maxFontSizeMultiplier={1.3}
               >

@@ -9,7 +9,8 @@ import { countCharacters } from '../text';
 const SUSPECT_CHARACTER = /[\0\uD800-\uDFFF]/;
 const SURROGATE_PAIRS = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 const WALL_CLOCK_PATTERN = /^.{10}T([01]\d|2[0-3]):[0-5]\d$/;
-const INSTANT_PATTERN = /^.{10}T([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,9})?Z$/;
+const YEAR_MESSAGE = 'The year needs four digits';
+const FOUR_DIGIT_YEAR = /^[1-9]/;
 
 function findTextProblem(
   text: string,
@@ -33,13 +34,19 @@ function findTextProblem(
   return null;
 }
 
-function defineText(label: string, maxLength: number, isRequired: boolean) {
-  return z.string().refine(
-    text => findTextProblem(text, maxLength, isRequired) === null,
-    text => ({
-      message: `${label} ${findTextProblem(text, maxLength, isRequired)}`,
-    }),
-  );
+/** Returns a zod transform that reports any problem of a text and passes the text on. */
+function createTextCheck(
+  label: string,
+  maxLength: number,
+  isRequired: boolean,
+) {
+  return (text: string, context: z.RefinementCtx): string => {
+    const problem = findTextProblem(text, maxLength, isRequired);
+    if (problem !== null) {
+      context.addIssue({ code: 'custom', message: `${label} ${problem}` });
+    }
+    return text;
+  };
 }
 
 /** Reads an absent or null value as `defaultValue`. */
@@ -52,32 +59,43 @@ export function applyDefault<
     .transform((value): z.output<Schema> | Default => value ?? defaultValue);
 }
 
+/** Reads an absent value as null. */
 export function allowNull<Schema extends z.ZodTypeAny>(schema: Schema) {
-  return applyDefault(schema, null);
+  return schema.nullable().default(null);
 }
 
 export function defineRequiredText(label: string, maxLength: number) {
-  return defineText(label, maxLength, true);
+  return z.string().transform(createTextCheck(label, maxLength, true));
 }
 
 /** Reads an absent or empty value as null. */
 export function defineNullableText(label: string, maxLength: number) {
-  return defineText(label, maxLength, false)
+  const checkText = createTextCheck(label, maxLength, false);
+  return z
+    .string()
     .nullish()
-    .transform(text => text || null);
+    .transform((text, context) => (text ? checkText(text, context) : null));
 }
 
 /** Reads an absent or null value as the empty string. */
 export function defineBlankableText(label: string, maxLength: number) {
-  return applyDefault(defineText(label, maxLength, false), '');
+  const checkText = createTextCheck(label, maxLength, false);
+  return z
+    .string()
+    .nullish()
+    .transform((text, context) => checkText(text ?? '', context));
 }
 
 /** The app generates UUIDs. Any id of this shape is safe inside a notification id. */
-export const idSchema = z.string().regex(/^[\w-]{1,64}$/, 'Not a valid id');
+export const idSchema = z
+  .string()
+  .max(64)
+  .regex(/^[\w-]+$/, 'Not a valid id');
 
 export const daySchema = z
   .string()
-  .refine(isValidDay, 'Not a real day in the form YYYY-MM-DD');
+  .date('Not a real day in the form YYYY-MM-DD')
+  .regex(FOUR_DIGIT_YEAR, YEAR_MESSAGE);
 
 export const wallClockTimeSchema = z
   .string()
@@ -86,12 +104,14 @@ export const wallClockTimeSchema = z
     'Not a real time in the form YYYY-MM-DDTHH:mm',
   );
 
+// `datetime()` would compile its pattern again for every value.
 export const instantSchema = z
   .string()
-  .refine(
-    text => INSTANT_PATTERN.test(text) && isValidDay(getDay(text)),
+  .regex(
+    z.datetimeRegex({}),
     'Not a real time in the form YYYY-MM-DDTHH:mm:ssZ',
-  );
+  )
+  .regex(FOUR_DIGIT_YEAR, YEAR_MESSAGE);
 
 export const fileNameSchema = z
   .string()
@@ -113,7 +133,7 @@ export function findYearlyDateProblem({
     return 'The month must be from 1 to 12';
   }
   if (year !== null && (year < 1000 || year > 9999)) {
-    return 'The year needs four digits';
+    return YEAR_MESSAGE;
   }
   if (day < 1 || day > getMonthLength(month, null)) {
     return `${MONTH_NAMES[month - 1]} has days 1 to ${getMonthLength(

@@ -32,6 +32,9 @@ import {
 
 // These schemas never consult the clock, so a backup stays valid however old it is.
 
+// `friendId` needs no pattern, since it must equal the id of a friend.
+const CHILD_KEYS = { id: idSchema, friendId: z.string() };
+
 export const friendFieldsSchema = z.object({
   id: idSchema,
   name: defineRequiredText('Name', 80),
@@ -80,8 +83,7 @@ export const friendSchema = friendFieldsSchema.superRefine(
 );
 
 export const noteSchema = z.object({
-  id: idSchema,
-  friendId: idSchema,
+  ...CHILD_KEYS,
   body: defineRequiredText('Note', MAX_NOTE_LENGTH),
   color: z.enum(NOTE_COLOR_IDS),
   createdAt: instantSchema,
@@ -89,8 +91,7 @@ export const noteSchema = z.object({
 });
 
 export const photoSchema = z.object({
-  id: idSchema,
-  friendId: idSchema,
+  ...CHILD_KEYS,
   fileUri: fileNameSchema,
   takenOn: daySchema,
   caption: defineBlankableText('Caption', 200),
@@ -98,8 +99,7 @@ export const photoSchema = z.object({
 });
 
 export const dossierEntrySchema = z.object({
-  id: idSchema,
-  friendId: idSchema,
+  ...CHILD_KEYS,
   section: z.enum(DOSSIER_SECTIONS),
   key: defineBlankableText('Label', 40),
   value: defineBlankableText('Detail', 200),
@@ -107,8 +107,7 @@ export const dossierEntrySchema = z.object({
 });
 
 export const giftIdeaSchema = z.object({
-  id: idSchema,
-  friendId: idSchema,
+  ...CHILD_KEYS,
   title: defineRequiredText('Title', 120),
   note: defineNullableText('Note', MAX_NOTE_LENGTH),
   priceHint: defineNullableText('Price hint', 80),
@@ -117,8 +116,7 @@ export const giftIdeaSchema = z.object({
 });
 
 export const specialDateFieldsSchema = z.object({
-  id: idSchema,
-  friendId: idSchema,
+  ...CHILD_KEYS,
   kind: z.enum(DATE_KINDS),
   label: defineBlankableText('Label', 120),
   petName: defineNullableText('Pet name', 80),
@@ -134,8 +132,7 @@ export const specialDateSchema = specialDateFieldsSchema.superRefine(
 );
 
 export const nudgeSchema = z.object({
-  id: idSchema,
-  friendId: idSchema,
+  ...CHILD_KEYS,
   title: defineRequiredText('Title', 120),
   dueAt: wallClockTimeSchema,
   note: defineNullableText('Note', MAX_NOTE_LENGTH),
@@ -144,8 +141,7 @@ export const nudgeSchema = z.object({
 });
 
 export const catchUpSchema = z.object({
-  id: idSchema,
-  friendId: idSchema,
+  ...CHILD_KEYS,
   day: daySchema,
   note: defineNullableText('Note', 200),
 });

@@ -29,7 +29,7 @@ const DatesScreen = () => {
     ),
   );
   return (
-    <ScreenScroll gap={0}>
+    <ScreenScroll gap={4}>
       <SectionTitle title="Special dates" count={dates.length} />
       {dates.map(date => (
         <DatesRow key={date.id} date={date} />

@@ -15,7 +15,7 @@ const DossierScreen = () => {
     <ScreenScroll gap={10}>
       {entries.length === 0 && (
         <AppText font="script" size={24} isCentered>
-          The little things you'll be glad you knew
+          It's the little things
         </AppText>
       )}
       {DOSSIER_SECTIONS.map(section => (
