@@ -20,5 +20,17 @@ module.exports = {
         'node_modules/(?!(@?react-native[^/]*|@notifee|@op-engineering)/)',
       ],
     },
+    {
+      // The whole app renders with the libraries' native builds.
+      displayName: 'screens',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFilesAfterEnv: ['<rootDir>/test/screens/setup.js'],
+      testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
+      transform,
+      transformIgnorePatterns: [
+        'node_modules/(?!([^/]*react-native[^/]*|@react-navigation|@shopify|@reduxjs|immer|react-redux|standard-navigation|@hookform|@standard-schema)/)',
+      ],
+    },
   ],
 };
