@@ -79,6 +79,11 @@ describe('vCard reader', () => {
       ['FN;CHARSET=UTF-8;ENCODING=QUOTED-PRINTABLE:=C5=81ucja =C3=', '=98st'],
       'Łucja Øst',
     ],
+    [
+      'spaces after a soft break',
+      ['FN;QUOTED-PRINTABLE:Ren=C3=  ', '=A9e'],
+      'Renée',
+    ],
     ['a bare encoding parameter', ['FN;QUOTED-PRINTABLE:Ren=C3=A9e'], 'Renée'],
     [
       'declared Latin-1',

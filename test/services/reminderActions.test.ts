@@ -14,7 +14,6 @@ import {
 import { readQueueSources } from '../../src/services/reminders/reminderQueue';
 import { saveSpecialDate } from '../../src/services/specialDates';
 import {
-  buildBackupData,
   buildDate,
   buildFriend,
   buildFullBackupData,
@@ -22,6 +21,7 @@ import {
 } from '../support/recordBuilders';
 import {
   launchApp,
+  launchWithTables,
   listPending,
   setLocalTime,
 } from '../support/serviceHarness';
@@ -30,9 +30,6 @@ const WEEKLY_FRIEND = buildFriend({
   rhythm: 'weekly',
   lastContactAt: '2027-02-22',
 });
-
-const launchWithTables = (tables, options = {}) =>
-  launchApp({ data: buildBackupData(tables), ...options });
 
 async function readReminders(runtime, listReminders = listAllReminders) {
   return listReminders(

@@ -3,7 +3,6 @@ import { markCaughtUp } from '../../src/services/catchUps';
 import { saveNote } from '../../src/services/notes';
 import { updateSettings } from '../../src/services/settings';
 import {
-  buildBackupData,
   buildDate,
   buildFriend,
   buildFullBackupData,
@@ -11,13 +10,12 @@ import {
 } from '../support/recordBuilders';
 import {
   launchApp,
+  launchWithTables,
   listPending,
   saveFriendForm,
   setLocalTime,
 } from '../support/serviceHarness';
 
-const launchWithTables = (tables, options = {}) =>
-  launchApp({ data: buildBackupData(tables), ...options });
 const listTimes = async app => (await listPending(app)).map(({ time }) => time);
 
 /** One gotcha day on each of `dayCount` days from 2 March. */

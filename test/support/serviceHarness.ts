@@ -14,6 +14,7 @@ import { saveFriend } from '../../src/services/friends';
 import { pickPhoto } from '../../src/services/photoPicking';
 import { TestDevice } from '../standIns/testDevice';
 import { createZipArchive } from '../standIns/zipArchive';
+import { buildBackupData } from './recordBuilders';
 
 const devices: TestDevice[] = [];
 
@@ -45,6 +46,10 @@ export async function launchApp(options = {}) {
     await runtime.reminderQueue.flushTopUp();
   }
   return { device, runtime };
+}
+
+export function launchWithTables(tables, options = {}) {
+  return launchApp({ data: buildBackupData(tables), ...options });
 }
 
 export function saveFriendForm(runtime, { id = 'mirel', ...values } = {}) {

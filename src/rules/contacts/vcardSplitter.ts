@@ -25,10 +25,10 @@ function unfoldLines(binary: string): string {
       line.length < 20 && (CARD_START.test(line) || CARD_END.test(line));
     if (
       !isBoundary &&
-      previousLine.endsWith('=') &&
+      previousLine.trimEnd().endsWith('=') &&
       QUOTED_PRINTABLE_HEADER.test(firstLine)
     ) {
-      parts[parts.length - 1] = parts[parts.length - 1].slice(0, -1);
+      parts[parts.length - 1] = parts[parts.length - 1].trimEnd().slice(0, -1);
       parts.push(line);
     } else if (!isBoundary && isIndented) {
       parts.push(line.slice(1));
