@@ -12,7 +12,7 @@ import LockGate from './src/components/gate/LockGate';
 import RuntimeGate from './src/components/gate/RuntimeGate';
 import OverlayHost from './src/components/overlay/OverlayHost';
 import ReadFailureBanner from './src/components/ReadFailureBanner';
-import ThemedStatusBar from './src/components/ThemedStatusBar';
+import SystemAppearance from './src/components/SystemAppearance';
 import { ApplicationContext } from './src/context/applicationContext';
 import { TodayProvider } from './src/context/TodayProvider';
 import RootNavigator from './src/navigations/RootNavigator';
@@ -26,7 +26,7 @@ const App = ({ application }: { application: Application }) => {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StoreProvider store={store}>
           <ApplicationContext value={application}>
-            <ThemedStatusBar />
+            <SystemAppearance />
             <ErrorBoundary>
               <RuntimeGate>
                 <LockGate>

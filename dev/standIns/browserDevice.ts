@@ -98,6 +98,12 @@ export function createBrowserDevice(query: URLSearchParams) {
   window.addEventListener('pagehide', saveDevice);
 
   const platform: AppPlatform = {
+    appearance: {
+      setColorScheme: scheme =>
+        document
+          .getElementById('phone')
+          ?.style.setProperty('color-scheme', scheme),
+    },
     archive: createZipArchive(files),
     biometrics: createBrowserBiometrics(options),
     contacts: sampleContacts,

@@ -25,7 +25,6 @@ const SearchBar = ({ placeholder, value, onChange }: SearchBarProps) => {
         aria-label={placeholder}
         placeholder={placeholder}
         placeholderTextColor={theme.muted}
-        keyboardAppearance={theme.isDark ? 'dark' : 'light'}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

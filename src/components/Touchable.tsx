@@ -1,4 +1,5 @@
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -19,7 +20,8 @@ const Touchable = ({
   ...pressableProps
 }: TouchableProps) => (
   <Pressable
-    role={role}
+    // iOS has no trait for a tab.
+    role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
     style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     {...pressableProps}
   />

@@ -13,6 +13,15 @@ import type { RootStackParams } from '../types/navigation';
 
 type RootNavigation = NavigationContainerRef<RootStackParams>;
 
+/** Android reports the tap that starts the app twice, which must not open two profiles. */
+function isFriendOnTop(navigation: RootNavigation, friendId: string): boolean {
+  const state = navigation.getRootState();
+  const { name, params = {} } = state?.routes[state.index] ?? {};
+  return (
+    name === 'Friend' && 'friendId' in params && params.friendId === friendId
+  );
+}
+
 /** Unlocking leads to Home, unless that would interrupt an unsaved form or a transfer. */
 export function useHomeAfterUnlock(navigation: RootNavigation): void {
   const overlay = useOverlay();
@@ -56,7 +65,7 @@ export function useNotificationRouting(
     }
     if (notificationKey.friendId === '') {
       navigation.navigate('Main', { screen: 'Reminders' }, { pop: true });
-    } else {
+    } else if (!isFriendOnTop(navigation, notificationKey.friendId)) {
       navigation.dispatch(
         StackActions.push('Friend', { friendId: notificationKey.friendId }),
       );

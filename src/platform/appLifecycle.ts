@@ -9,4 +9,6 @@ export interface AppLifecycle {
    * true to consume the press. Returns the function that removes `handler`.
    */
   subscribeToBackButton(handler: () => boolean): () => void;
+  /** Does what Android's back button does when no handler consumes it. */
+  leaveApp(): void;
 }

@@ -1,3 +1,4 @@
+import type { Appearance } from './appearance';
 import type { AppLifecycle } from './appLifecycle';
 import type { Archive } from './archive';
 import type { Biometrics } from './biometrics';
@@ -18,6 +19,7 @@ import type { SystemClock } from './systemClock';
 
 /** Every device facility that the app uses. The entry point supplies the implementations. */
 export interface AppPlatform {
+  appearance: Appearance;
   archive: Archive;
   biometrics: Biometrics;
   contacts: Contacts;

@@ -23,3 +23,16 @@ export const useInterfaceDispatch =
 export const useInterfaceState =
   useSelector.withTypes<ReturnType<InterfaceStore['getState']>>();
 export const useInterfaceStore = useStore.withTypes<InterfaceStore>();
+
+export function waitUntilUnlocked(store: InterfaceStore): Promise<void> {
+  return new Promise(resolve => {
+    const resolveIfUnlocked = (): void => {
+      if (store.getState().lock.status === 'unlocked') {
+        unsubscribe();
+        resolve();
+      }
+    };
+    const unsubscribe = store.subscribe(resolveIfUnlocked);
+    resolveIfUnlocked();
+  });
+}

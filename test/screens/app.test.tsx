@@ -34,7 +34,7 @@ async function renderApp({ onRender = () => undefined } = {}) {
   return runtime;
 }
 
-async function pressControl(role, name) {
+async function pressControl(name, role = 'button') {
   fireEvent.press(screen.getAllByRole(role, { name })[0]);
   await waitUntilSettled();
 }
@@ -49,8 +49,8 @@ describe('the app on the native renderer', () => {
     ['Dates', 'Special dates'],
   ])('renders the %s tab of a friend', async (tabName, expectedText) => {
     await renderApp();
-    await pressControl('button', /days overdue/);
-    await pressControl('tab', tabName);
+    await pressControl(/days overdue/);
+    await pressControl(tabName);
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
@@ -59,7 +59,7 @@ describe('the app on the native renderer', () => {
     ['Settings', 'Biometric lock'],
   ])('renders %s', async (tabName, expectedText) => {
     await renderApp();
-    await pressControl('tab', tabName);
+    await pressControl(tabName);
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
@@ -78,6 +78,35 @@ describe('the app on the native renderer', () => {
     expect(onRender).not.toHaveBeenCalled();
   });
 
+  it('withdraws the backup from an open iOS share sheet when the app locks', async () => {
+    const { platform, paths } = await renderApp();
+    const listTemporaryFiles = () =>
+      platform.files.listFilesRecursively(paths.temporaryDirectory);
+    jest
+      .spyOn(platform.archive, 'createZip')
+      .mockImplementation((_directory, zipPath) =>
+        platform.files.appendBase64(zipPath, 'UEs='),
+      );
+    jest
+      .spyOn(platform.documents, 'shareZip')
+      .mockReturnValue(new Promise(() => undefined));
+    await pressControl('Settings');
+    await pressControl(/^Biometric lock/, 'switch');
+    await pressControl(/^Export a backup/);
+    await pressControl(/^Protect with a password/, 'switch');
+    await pressControl('Share backup');
+    expect(await listTemporaryFiles()).toHaveLength(1);
+
+    await act(async () => platform.lifecycle.state.setValue('background'));
+    jest
+      .spyOn(platform.systemClock, 'getEpochMs')
+      .mockReturnValue(Date.parse('2027-03-01T08:02Z'));
+    await act(async () => platform.lifecycle.state.setValue('active'));
+    await waitUntilSettled();
+
+    expect(await listTemporaryFiles()).toEqual([]);
+  });
+
   it('shows a message instead of a screen that throws', async () => {
     const consoleSpy = jest
       .spyOn(console, 'error')
@@ -86,8 +115,8 @@ describe('the app on the native renderer', () => {
     jest.spyOn(runtime.platform.files, 'getImageUri').mockImplementation(() => {
       throw new Error('Injected render failure');
     });
-    await pressControl('button', /days overdue/);
-    await pressControl('tab', 'Scrapbook');
+    await pressControl(/days overdue/);
+    await pressControl('Scrapbook');
 
     expect(screen.getByText(/Something went wrong/)).toBeOnTheScreen();
     consoleSpy.mockRestore();

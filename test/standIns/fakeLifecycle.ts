@@ -18,6 +18,10 @@ export class FakeLifecycle implements AppLifecycle {
     };
   }
 
+  leaveApp(): void {
+    this.state.setValue('background');
+  }
+
   /** Returns true if a handler consumed the press. */
   pressBackButton(): boolean {
     return this.backHandlers.some(handler => handler());

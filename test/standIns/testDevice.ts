@@ -65,6 +65,7 @@ export class TestDevice {
     this.lifecycle = new FakeLifecycle();
     return createApplication(
       wrapPlatform({
+        appearance: { setColorScheme: () => undefined },
         archive: this.archive,
         biometrics: {
           hasEnrolledBiometrics: async () => true,

@@ -1,5 +1,5 @@
-import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useMemo, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import Cake from 'lucide-react-native/icons/cake';
 import FileUser from 'lucide-react-native/icons/file-user';
@@ -36,6 +36,8 @@ const ImportPicker = ({
   const [searchText, setSearchText] = useState('');
   const [selectedIds, setSelectedIds] = useState(new Set<string>());
   useUnfinishedTask(selectedIds.size > 0);
+  // On iOS the keyboard would cover the footer's button.
+  useEffect(() => Keyboard.dismiss(), [selectedIds]);
 
   const visibleCandidates = useMemo(() => {
     const words = splitQueryWords(searchText);

@@ -39,7 +39,6 @@ const TextField = ({ label, error, style, ...inputProps }: TextFieldProps) => {
         </AppText>
         <TextInput
           aria-label={label}
-          keyboardAppearance={theme.isDark ? 'dark' : 'light'}
           placeholderTextColor={theme.muted}
           style={[styles.value, inputProps.multiline && styles.multilineValue]}
           onFocus={() => setIsFocused(true)}

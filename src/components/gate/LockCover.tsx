@@ -5,7 +5,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 
 import { useRuntime } from '../../context/runtimeContext';
-import { useBackButton } from '../../hooks/useBackButton';
 import { useBusyGuard } from '../../hooks/useBusyGuard';
 import { useLifecycleListener } from '../../hooks/useLifecycleListener';
 import type { AuthenticationResult } from '../../platform/biometrics';
@@ -18,6 +17,10 @@ import GateLayout from './GateLayout';
 const LockCover = () => {
   const runtime = useRuntime();
   const dispatch = useInterfaceDispatch();
+  const { lifecycle } = runtime.platform;
+  const hasUnfinishedTask = useInterfaceState(
+    state => state.lock.unfinishedTaskCount > 0,
+  );
   const { runGuarded } = useBusyGuard();
   const [result, setResult] = useState<AuthenticationResult | null>(null);
   // After "Lock now", an automatic face scan would unlock the app again at once.
@@ -39,10 +42,7 @@ const LockCover = () => {
 
   // The system refuses a prompt until the app is active.
   const promptOnceWhenActive = (): void => {
-    if (
-      shouldPromptRef.current &&
-      runtime.platform.lifecycle.getState() === 'active'
-    ) {
+    if (shouldPromptRef.current && lifecycle.getState() === 'active') {
       shouldPromptRef.current = false;
       handleUnlock();
     }
@@ -52,7 +52,17 @@ const LockCover = () => {
 
   // Neither the keyboard nor the back button may reach the screens beneath.
   useEffect(() => Keyboard.dismiss(), []);
-  useBackButton();
+  useEffect(
+    () =>
+      lifecycle.subscribeToBackButton(() => {
+        // Leaving would unmount a half-written form.
+        if (!hasUnfinishedTask) {
+          lifecycle.leaveApp();
+        }
+        return true;
+      }),
+    [hasUnfinishedTask, lifecycle],
+  );
 
   if (result === 'noPasscode') {
     return (

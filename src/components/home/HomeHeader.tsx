@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
 import SquarePen from 'lucide-react-native/icons/square-pen';
@@ -17,6 +17,8 @@ const HomeHeader = ({ hasFriends }: { hasFriends: boolean }) => {
 
   const handleCapturePress = (): void => {
     if (hasFriends) {
+      // A screen that mounts under an open keyboard is never told its height.
+      Keyboard.dismiss();
       navigation.navigate('QuickCapture');
     } else {
       overlay.showToast({

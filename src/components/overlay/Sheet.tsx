@@ -1,5 +1,6 @@
-import type { PropsWithChildren } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import {
+  AccessibilityInfo,
   KeyboardAvoidingView,
   Pressable,
   ScrollView,
@@ -41,6 +42,7 @@ const Sheet = ({
     transform: [{ translateY: (1 - progress.value) * SLIDE_DISTANCE }],
   }));
   useBackButton(onDismiss);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   return (
     <KeyboardAvoidingView
@@ -58,6 +60,7 @@ const Sheet = ({
       <Animated.View
         role="dialog"
         aria-modal
+        accessibilityViewIsModal
         aria-label={title}
         style={[
           styles.panel,

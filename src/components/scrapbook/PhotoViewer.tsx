@@ -45,6 +45,7 @@ const PhotoViewer = ({
     <FadeInView
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label="Photo viewer"
       style={styles.fill}
       onAccessibilityEscape={() => onClose()}

@@ -18,7 +18,6 @@ const BackupPasswordSheet = ({ error, onClose }: BackupPasswordSheetProps) => {
         label="Password"
         secureTextEntry
         autoCapitalize="none"
-        autoFocus
         error={error}
         value={password}
         onChangeText={setPassword}

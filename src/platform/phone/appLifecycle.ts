@@ -10,6 +10,8 @@ function toLifecycleState(status: AppStateStatus): LifecycleState {
 export const appLifecycle: AppLifecycle = {
   getState: () => toLifecycleState(AppState.currentState),
 
+  leaveApp: () => BackHandler.exitApp(),
+
   subscribe(listener) {
     const subscription = AppState.addEventListener('change', status =>
       listener(toLifecycleState(status)),

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import {
   appendFile,
   CachesDirectoryPath,
@@ -7,6 +9,7 @@ import {
   getFSInfo,
   mkdir,
   moveFile,
+  read,
   readDir,
   readFile,
   stat,
@@ -15,6 +18,26 @@ import {
 
 import type { FileSystem } from '../fileSystem';
 import { toFileUri } from './fileUri';
+
+// A multiple of 3, so that no chunk but the last ends in base64 padding.
+const READ_CHUNK_BYTES = 3 * 1024 * 1024;
+
+/** Android's `readFile` holds about four times the file's size on the Java heap. */
+async function readInChunks(path: string): Promise<string> {
+  const { size } = await stat(path);
+  const chunks: string[] = [];
+  for (let offset = 0; offset < size; offset += READ_CHUNK_BYTES) {
+    chunks.push(
+      await read(
+        path,
+        Math.min(READ_CHUNK_BYTES, size - offset),
+        offset,
+        'base64',
+      ),
+    );
+  }
+  return chunks.join('');
+}
 
 export const fileSystem: FileSystem = {
   storageRoot: DocumentDirectoryPath,
@@ -45,7 +68,9 @@ export const fileSystem: FileSystem = {
   copyFile,
   moveFile,
   deletePath: unlink,
-  readBase64: path => readFile(path, 'base64'),
+  // The library's `read` declares parameter types that iOS cannot pass on the new architecture.
+  readBase64: path =>
+    Platform.OS === 'android' ? readInChunks(path) : readFile(path, 'base64'),
   appendBase64: (path, base64) => appendFile(path, base64, 'base64'),
   getImageUri: toFileUri,
 };

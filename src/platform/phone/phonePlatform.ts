@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 
 import type { AppPlatform } from '../platform';
 import AndroidDatePicker from './AndroidDatePicker';
+import { appearance } from './appearance';
 import { appLifecycle } from './appLifecycle';
 import { archive } from './archive';
 import { biometrics } from './biometrics';
@@ -23,6 +24,7 @@ import { systemClock } from './systemClock';
 
 export function createPhonePlatform(): AppPlatform {
   return {
+    appearance,
     archive,
     biometrics,
     contacts,

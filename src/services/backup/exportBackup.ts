@@ -1,6 +1,7 @@
 import {
   MAX_BACKUP_ENTRY_COUNT,
   MAX_BACKUP_JSON_BYTES,
+  MEGABYTE,
 } from '../../constants/limits';
 import { RECORD_TABLE_NAMES } from '../../database/circleRecords';
 import { deviceStateTable } from '../../database/tables/deviceState';
@@ -25,12 +26,15 @@ import { readSnapshot } from './snapshots';
 const RECORDS_PER_WRITE = 2000;
 // The archive holds `data.json` and the photo directory besides the photo files.
 const FIXED_ENTRY_COUNT = 2;
+const FULL_DISK_THRESHOLD_BYTES = 10 * MEGABYTE;
 const JSON_PROGRESS_SHARE = 0.2;
 
 export interface ExportOptions {
   destination: 'share' | 'file';
   password: string | null;
   onProgress: ProgressListener;
+  /** Awaited once the archive is ready, before the system's sheet opens. */
+  beforeDelivery?(): Promise<void>;
 }
 
 /** Writes in chunks, so that the whole JSON text and its encodings are never in memory at once. */
@@ -90,6 +94,12 @@ async function writeArchive(
       onProgress: fraction =>
         onProgress(JSON_PROGRESS_SHARE + fraction * (1 - JSON_PROGRESS_SHARE)),
     });
+  } catch (error) {
+    // The iOS zip library does not report why it failed.
+    const freeBytes = await files.getFreeBytes();
+    throw freeBytes < FULL_DISK_THRESHOLD_BYTES
+      ? new Error(`ENOSPC: ${freeBytes} bytes are free`)
+      : error;
   } finally {
     await discardTemporaryPath(context, exportJsonFile);
   }
@@ -122,6 +132,7 @@ export async function exportBackup(
     await context.storageLock.runExclusive(() =>
       writeArchive(context, zipPath, options),
     );
+    await options.beforeDelivery?.();
     result = await (options.destination === 'share'
       ? documents.shareZip(zipPath)
       : documents.saveZip(zipPath));

@@ -124,7 +124,11 @@ export async function validateBackup(
       );
     });
   if (result === 'wrongPassword') {
-    throw new AppError('wrongPassword', 'Wrong password. Try again.');
+    // iOS reports a damaged encrypted entry the same way.
+    throw new AppError(
+      'wrongPassword',
+      "Wrong password. If you're sure it's right, the file is damaged.",
+    );
   }
 
   const snapshot = parseSnapshot(
