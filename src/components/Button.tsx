@@ -21,6 +21,8 @@ interface ButtonProps {
   variant?: ButtonVariant;
   Icon?: LucideIcon;
   style?: StyleProp<ViewStyle>;
+  /** Disables the button briefly, without dimming it. */
+  isCoolingDown?: boolean;
   /** Without it the button is disabled. */
   onPress?(): void;
 }
@@ -49,13 +51,14 @@ const Button = ({
   variant = 'primary',
   Icon,
   style,
+  isCoolingDown = false,
   onPress,
 }: ButtonProps) => {
   const { backgroundColor, color } = getButtonColors(variant, useTheme());
   return (
     <Touchable
       aria-label={label}
-      disabled={!onPress}
+      disabled={!onPress || isCoolingDown}
       style={[
         styles.button,
         { backgroundColor },

@@ -5,11 +5,11 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useDialogs } from './useDialogs';
 import { useUnfinishedTask } from './useUnfinishedTask';
 
-/** Asks before a screen with unsaved changes closes. Returns the function that lifts the guard. */
+/** Asks before a screen with unsaved changes closes. Returns the function that disables the guard. */
 export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   const navigation = useNavigation();
   const { showMessage } = useDialogs();
-  const isLiftedRef = useRef(false);
+  const isDisabledRef = useRef(false);
 
   // A note that was saved automatically is still being written.
   const [hasBeenEdited, setHasBeenEdited] = useState(false);
@@ -20,10 +20,10 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     const mayLeave =
-      isLiftedRef.current ||
+      isDisabledRef.current ||
       (await showMessage({
         title: 'Discard your changes?',
-        message: "What you entered here hasn't been saved.",
+        message: "Your latest changes haven't been saved.",
         confirmLabel: 'Discard',
         cancelLabel: 'Keep editing',
         isDestructive: true,
@@ -34,6 +34,6 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   });
 
   return () => {
-    isLiftedRef.current = true;
+    isDisabledRef.current = true;
   };
 }

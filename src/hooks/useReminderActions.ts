@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 
+import { useOverlay } from '../context/overlayContext';
 import { useRuntime } from '../context/runtimeContext';
 import { formatLongDay } from '../rules/dateFormat';
 import { getSnoozeDay } from '../rules/reminders/reminderList';
@@ -9,10 +10,9 @@ import {
   completeReminder,
   snoozeReminder,
 } from '../services/reminders/reminderActions';
-import type { Reminder } from '../types/reminders';
+import type { CompletableReminder, Reminder } from '../types/reminders';
 import { useActions } from './useActions';
 import { useDialogs } from './useDialogs';
-import { useMarkCaughtUp } from './useMarkCaughtUp';
 
 const SNOOZE_OPTIONS = [
   { value: 1, title: '1 day' },
@@ -24,18 +24,25 @@ export function useReminderActions() {
   const runtime = useRuntime();
   const { runUndoableAction } = useActions();
   const { chooseOption } = useDialogs();
-  const markFriendCaughtUp = useMarkCaughtUp();
+  const overlay = useOverlay();
 
   return useMemo(() => {
-    function markDone(reminder: Reminder): void {
-      if (reminder.kind === 'checkIn') {
-        markFriendCaughtUp(reminder.friend);
-      } else {
-        runUndoableAction(
-          () => completeReminder(runtime, reminder),
-          'Marked done',
-        );
+    function markDone(reminder: CompletableReminder): void {
+      const { kind, friend } = reminder;
+      if (
+        kind === 'checkIn' &&
+        friend.lastContactAt === runtime.clock.getToday()
+      ) {
+        overlay.showToast({
+          text: `You've already caught up with ${friend.name} today`,
+        });
+        return;
       }
+      runtime.platform.haptics.playSuccessFeedback();
+      runUndoableAction(
+        () => completeReminder(runtime, reminder),
+        kind === 'checkIn' ? `Caught up with ${friend.name}` : 'Marked done',
+      );
     }
 
     async function chooseSnooze(reminder: Reminder): Promise<void> {
@@ -59,5 +66,5 @@ export function useReminderActions() {
     }
 
     return { markDone, chooseSnooze };
-  }, [chooseOption, markFriendCaughtUp, runUndoableAction, runtime]);
+  }, [chooseOption, overlay, runUndoableAction, runtime]);
 }

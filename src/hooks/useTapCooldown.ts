@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
-/** For buttons that stay on screen after acting: they ignore taps while `isCoolingDown`. */
-export function useTapCooldown() {
-  const [isCoolingDown, setIsCoolingDown] = useState(false);
+/** A control ignores taps while `isCoolingDown`, so that a double tap acts once. */
+export function useTapCooldown({ startsOnMount = false } = {}) {
+  const [isCoolingDown, setIsCoolingDown] = useState(startsOnMount);
 
   useEffect(() => {
     const timer = isCoolingDown

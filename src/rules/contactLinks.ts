@@ -4,7 +4,12 @@ export type ContactMethod = 'call' | 'message' | 'email';
 
 /** Keeps the digits and a leading plus. Drops a "(0)" trunk prefix and any extension. */
 export function getDialString(phone: string): string {
-  const number = phone.match(/\+?[\s(]*\d[\d\s()./\u2010-\u2015-]*/)?.[0] ?? '';
+  // A slash follows an area code in some countries, so it ends a number only after 7 digits.
+  const [beforeSlash] = phone.split('/');
+  const firstNumber =
+    beforeSlash.replace(/\D/g, '').length >= 7 ? beforeSlash : phone;
+  const number =
+    firstNumber.match(/\+?[\s(]*\d[\d\s()./\u2010-\u2015-]*/)?.[0] ?? '';
   const withoutTrunkPrefix = number.startsWith('+')
     ? number.replace('(0)', '')
     : number;

@@ -8,6 +8,10 @@ const HONORIFIC = /^(mr|mrs|ms|mx|miss|dr|prof|aunt|auntie|uncle|cousin)\.?$/i;
 
 const nameCollator = new Intl.Collator();
 
+export function isHonorific(word: string): boolean {
+  return HONORIFIC.test(word);
+}
+
 function listNameWords(name: string): string[] {
   return name.split(/\s+/).filter(word => FIRST_LETTER.test(word));
 }
@@ -27,7 +31,7 @@ export function getInitials(name: string): string {
 }
 
 export function getFirstName(name: string): string {
-  return listNameWords(name).find(word => !HONORIFIC.test(word)) ?? name;
+  return listNameWords(name).find(word => !isHonorific(word)) ?? name;
 }
 
 /** Returns a copy of `people` in the locale's collation order. */
@@ -39,4 +43,15 @@ export function sortByName<Person extends { id: string; name: string }>(
       nameCollator.compare(left.name, right.name) ||
       compareStrings(left.id, right.id),
   );
+}
+
+/** Returns the text that a search for a person's name looks in. */
+export function joinNameAndNickname({
+  name,
+  nickname,
+}: {
+  name: string;
+  nickname: string | null;
+}): string {
+  return `${name} ${nickname ?? ''}`;
 }

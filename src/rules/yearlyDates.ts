@@ -3,7 +3,7 @@ import type { Day, YearlyDate } from '../types/time';
 import { buildDay, getMonthLength, getYear } from './calendar';
 
 /** 29 February falls on 28 February in a common year. */
-export function getOccurrenceInYear(date: YearlyDate, year: number): Day {
+function getOccurrenceInYear(date: YearlyDate, year: number): Day {
   return buildDay(
     year,
     date.month,
@@ -56,8 +56,19 @@ export function moveSpecialDate(
   date: SpecialDate,
   { month, day, year }: YearlyDate,
 ): SpecialDate {
-  const isSameDay = date.month === month && date.day === day;
+  const isSameDay = isSameMonthAndDay(date, { month, day, year });
   return isSameDay
     ? { ...date, year }
     : { ...date, month, day, year, doneFor: null, snoozedUntil: null };
+}
+
+export function isSameMonthAndDay(
+  left: YearlyDate,
+  right: YearlyDate,
+): boolean {
+  return left.month === right.month && left.day === right.day;
+}
+
+export function hasFutureYear(date: YearlyDate | null, today: Day): boolean {
+  return (date?.year ?? 0) > getYear(today);
 }

@@ -14,6 +14,7 @@ import ToggleRow from '../components/ToggleRow';
 import { useBackupExport } from '../hooks/useBackupExport';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useRecordForm } from '../hooks/useRecordForm';
+import { useUnfinishedTask } from '../hooks/useUnfinishedTask';
 import { exportFormSchema } from '../rules/schemas/forms';
 import type { ExportOptions } from '../services/backup/exportBackup';
 import { settingsQuery } from '../services/settings';
@@ -33,6 +34,7 @@ const ExportScreen = ({ navigation }: ScreenProps<'Export'>) => {
     control: form.control,
     name: 'isProtected',
   });
+  useUnfinishedTask(form.formState.isDirty);
   const handleExport = (destination: ExportOptions['destination']) =>
     form.handleSubmit(({ password }) =>
       startExport({ destination, password }),

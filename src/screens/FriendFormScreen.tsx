@@ -26,7 +26,7 @@ import {
   createFriendFormSchema,
   toYearlyDateInput,
 } from '../rules/schemas/forms';
-import { saveFriend } from '../services/friends';
+import { saveFriend, updateFriend } from '../services/friends';
 import { getPhotoPath } from '../services/storage/photoFiles';
 import type { ScreenProps } from '../types/navigation';
 
@@ -67,7 +67,11 @@ const FriendFormScreen = ({ navigation, route }: ScreenProps<'FriendForm'>) => {
       title={record ? 'Edit profile' : 'Add someone'}
       form={form}
       deleteLabel="Delete this person"
-      onSave={values => saveFriend(runtime, id, values)}
+      onSave={values =>
+        record
+          ? updateFriend(runtime, id, values)
+          : saveFriend(runtime, id, values)
+      }
       onSaved={
         record
           ? undefined

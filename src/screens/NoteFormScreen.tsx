@@ -7,6 +7,7 @@ import FormLayout from '../components/form/FormLayout';
 import NotePaperField from '../components/notes/NotePaperField';
 import { NOTE_COLORS } from '../data/palettes';
 import { useActions } from '../hooks/useActions';
+import { useCaptureDraft } from '../hooks/useCaptureDraft';
 import { useChildRecordForm } from '../hooks/useChildRecordForm';
 import { useLifecycleListener } from '../hooks/useLifecycleListener';
 import { saveWithoutClosing } from '../hooks/useRecordForm';
@@ -34,12 +35,19 @@ const NoteFormScreen = ({ route }: ScreenProps<'NoteForm'>) => {
     deleteRecord: deleteNote,
   });
   const colorId = useWatch({ control: form.control, name: 'color' });
+  const saveDraft = useCaptureDraft({ containsEarlierDraft: false });
   const { isDirty } = form.formState;
 
   // The system may end a backgrounded app without notice.
   useLifecycleListener(state => {
     if (state !== 'active' && isDirty) {
-      runAction(() => saveWithoutClosing(form, layoutProps.onSave));
+      const values = form.getValues();
+      runAction(async () => {
+        await saveWithoutClosing(form, layoutProps.onSave);
+        await saveDraft(
+          noteFormSchema.safeParse(values).success ? '' : values.body,
+        );
+      });
     }
   });
 

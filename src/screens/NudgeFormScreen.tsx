@@ -36,7 +36,9 @@ const NudgeFormScreen = ({ route }: ScreenProps<'NudgeForm'>) => {
   });
   // The due time follows the event day until the user sets it.
   const followsEventRef = useRef(
-    !record?.eventOn || record.dueAt === getDefaultNudgeTime(record.eventOn),
+    !record ||
+      (record.eventOn !== null &&
+        record.dueAt === getDefaultNudgeTime(record.eventOn)),
   );
 
   const handleEventDayPicked = (eventOn: Day): void => {

@@ -16,7 +16,7 @@ import { moveSpecialDate } from '../rules/yearlyDates';
 import type { FriendFormValues } from '../types/forms';
 import type { Friend, FriendStatus } from '../types/records';
 import type { ServiceContext } from './context';
-import { deleteRecords, writeRecords } from './recordWrites';
+import { deleteRecords, requireFriend, writeRecords } from './recordWrites';
 import { clearDeliveredNotifications } from './reminders/notificationTray';
 import {
   changePhotoFiles,
@@ -103,6 +103,16 @@ export async function saveFriend(
     );
   }
   await clearNotificationsIfRemembered(context, friendId, values.status);
+}
+
+/** Unlike `saveFriend`, it cannot bring back a friend who was deleted while the form was open. */
+export async function updateFriend(
+  context: ServiceContext,
+  friendId: string,
+  values: FriendFormValues,
+): Promise<void> {
+  await context.database.read(reader => requireFriend(reader, friendId));
+  await saveFriend(context, friendId, values);
 }
 
 export async function setFriendStatus(

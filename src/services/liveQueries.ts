@@ -93,6 +93,8 @@ export class LiveQueryCache {
       const unsubscribe = result.subscribe(listener);
       subscriberCount += 1;
       if (subscriberCount === 1) {
+        // A screen that replaces another can subscribe just after that one has evicted the query.
+        this.liveQueriesByKey.set(key, liveQuery);
         stopWatching = this.database.subscribe(tables, refreshResult);
         refreshResult();
       }
@@ -107,6 +109,7 @@ export class LiveQueryCache {
       };
     };
 
-    return { getResult: result.getValue, subscribe, refreshResult };
+    const liveQuery = { getResult: result.getValue, subscribe, refreshResult };
+    return liveQuery;
   }
 }

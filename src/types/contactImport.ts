@@ -29,6 +29,7 @@ export interface ImportCandidate {
   id: string;
   name: string;
   nickname: string | null;
+  isDeceased: boolean;
   birthday: YearlyDate | null;
   dates: CandidateDate[];
   /** Most preferred first. */

@@ -32,6 +32,9 @@ export interface DateReminder {
 
 export type Reminder = CheckInReminder | NudgeReminder | DateReminder;
 
+/** A friend can be marked caught up whether or not a check-in is scheduled. */
+export type CompletableReminder = Reminder | Omit<CheckInReminder, 'time'>;
+
 export interface RoundUp {
   kind: 'roundUp';
   time: WallClockTime;

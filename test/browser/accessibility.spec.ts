@@ -4,15 +4,15 @@ import { MIN_TOUCH_SIZE } from '../../src/constants/layout';
 import { THEME_IDS } from '../../src/constants/recordOptions';
 import { expect, test } from './support/fixtures';
 import {
-  tourEmptyScreens,
-  tourMainScreens,
-  tourProfileScreens,
-} from './support/screenTour';
+  visitEmptyScreens,
+  visitMainScreens,
+  visitProfileScreens,
+} from './support/screenVisitors';
 
-const TOURS = {
-  empty: tourEmptyScreens,
-  main: tourMainScreens,
-  profile: tourProfileScreens,
+const SCREEN_GROUPS = {
+  empty: visitEmptyScreens,
+  main: visitMainScreens,
+  profile: visitProfileScreens,
 };
 const CONTROL_SELECTOR =
   'button, input, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab]';
@@ -51,14 +51,14 @@ THEME_IDS.forEach((themeId, themeIndex) => {
       ? { width: 320, height: 640 }
       : { width: 430, height: 932 };
 
-  for (const [tourName, runTour] of Object.entries(TOURS)) {
-    test(`the ${tourName} screens are accessible in ${themeId} at width ${viewport.width}`, async ({
+  for (const [groupName, visitScreens] of Object.entries(SCREEN_GROUPS)) {
+    test(`the ${groupName} screens are accessible in ${themeId} at width ${viewport.width}`, async ({
       app,
       page,
     }) => {
       test.slow();
       await page.setViewportSize(viewport);
-      await runTour(app, themeId, async screenName => {
+      await visitScreens(app, themeId, async screenName => {
         await app.callPreview('waitUntilSettled');
         expect.soft(await listSeriousViolations(page), screenName).toEqual([]);
         expect.soft(await listSmallTargets(page), screenName).toEqual([]);

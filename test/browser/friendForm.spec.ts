@@ -95,6 +95,23 @@ test('the delete confirmation can keep a friend in memory', async ({ app }) => {
   expect(await app.listPending()).toEqual([]);
 });
 
+test('a sheet ignores the second half of a double tap', async ({
+  app,
+  page,
+}) => {
+  await page.clock.install();
+  await app.openApp({ data: buildBackupData() });
+  await app.openFriend();
+  await app.tapControl('Edit');
+  await app.getControl('Delete this person').hover();
+  await page.clock.pauseAt(Date.now() + HOUR_MS);
+  await app.tapControl('Delete this person');
+  await app.getControl(/^Delete Removes/).click({ force: true });
+  await page.clock.resume();
+
+  expect((await app.callPreview('snapshot')).friends).toHaveLength(1);
+});
+
 test('a friend can be paused from the form', async ({ app }) => {
   await app.openApp({ data: buildBackupData() });
   await app.openFriend();

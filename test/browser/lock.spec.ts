@@ -105,6 +105,49 @@ test.describe('with the lock on', () => {
     await expect(app.getControl('Mirel Oss', 'heading')).toBeVisible();
   });
 
+  test('a notification about the friend who was already open shows that friend after unlocking', async ({
+    app,
+  }) => {
+    await app.openFriend();
+    await app.callPreview('background');
+    await app.callPreview('advance', 12 * HOUR_MS);
+    await app.callPreview(
+      'press',
+      (
+        await app.callPreview('delivered')
+      )[0].id,
+      'default',
+    );
+    await app.unlockApp();
+    await app.callPreview('waitUntilSettled');
+    await expect(app.getText('Before you meet')).toBeVisible();
+  });
+
+  test('a prompt that succeeds in the background does not cover a later absence', async ({
+    app,
+    page,
+  }) => {
+    await app.callPreview('set', { biometrics: 'ask' });
+    await app.leaveAndReturn(60_000);
+    await app.callPreview('background');
+    await app.tapControl('Match');
+    await app.callPreview('set', { biometrics: 'fail' });
+    await app.callPreview('advance', HOUR_MS);
+    await app.callPreview('foreground');
+    await expectOnlyLockScreen(page);
+  });
+
+  test('a typed export password is still there after unlocking', async ({
+    app,
+  }) => {
+    await app.selectTab('Settings');
+    await app.tapControl(/^Export a backup/);
+    await app.getField('Password').fill('sweet peas');
+    await app.leaveAndReturn(60_000);
+    await app.unlockApp();
+    await expect(app.getField('Password')).toHaveValue('sweet peas');
+  });
+
   test('a phone without a passcode opens with an explanation', async ({
     app,
   }) => {

@@ -37,6 +37,20 @@ test.describe('the Notes tab', () => {
     await expect(app.getField('Note')).toHaveValue('a'.repeat(2001));
   });
 
+  test('text over the limit survives the end of the process, in quick capture', async ({
+    app,
+    page,
+  }) => {
+    await app.tapControl('Add note');
+    await app.getField('Note').fill('a'.repeat(2001));
+    await app.callPreview('background');
+    await page.reload();
+    await app.tapControl('Quick capture');
+    await expect(app.getField('What to remember')).toHaveValue(
+      'a'.repeat(2001),
+    );
+  });
+
   test('leaving the foreground saves the note, and Save then updates it', async ({
     app,
   }) => {

@@ -78,6 +78,15 @@ test('a dossier entry is deleted after confirmation', async ({ app, page }) => {
   await expect(page.getByText(/^EU \d+/)).toHaveText(['EU 39']);
 });
 
+test('a double tap moves a gift one status', async ({ app }) => {
+  await app.openFriend('Gifts');
+  await app.getControl(/^Idea:/).dblclick({ delay: 60 });
+
+  expect((await app.callPreview('snapshot')).giftIdeas[0].status).toBe(
+    'bought',
+  );
+});
+
 test('a bought gift shows under Before you meet', async ({ app }) => {
   await app.openFriend('Gifts');
   await app.tapControl('Add gift idea');

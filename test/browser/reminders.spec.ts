@@ -66,6 +66,15 @@ test.describe('the nudge form', () => {
   });
 });
 
+test('adding an event day keeps the due time of a saved nudge', async ({
+  app,
+}) => {
+  await app.openFriend('Dates');
+  await app.tapControl(/^Ask how the interview went/);
+  await app.pickDate(/^Event day/, '2027-03-10');
+  await expect(app.getControl('Due time: 6:00 PM')).toBeVisible();
+});
+
 test('a tapped notification opens its friend', async ({ app }) => {
   await app.callPreview('background');
   await app.callPreview('advance', 12 * HOUR_MS);

@@ -19,6 +19,17 @@ describe('contact photos', () => {
     });
   });
 
+  it('keeps the orientation of a JPEG', () => {
+    const exifSegment =
+      '\xFF\xE1\0\x21Exif\0\0II\x2A\0\x08\0\0\0\x01\0\x12\x01\x03\0\x01\0\0\0\x06\0\0\0GPS';
+    const expectedSegment =
+      '\xFF\xE1\0\x22Exif\0\0MM\0\x2A\0\0\0\x08\0\x01\x01\x12\0\x03\0\0\0\x01\0\x06\0\0\0\0\0\0';
+    const imageData = FRAME_400_BY_300 + SCAN_AND_END;
+    expect(parseContactPhoto(JPEG_START + exifSegment + imageData).binary).toBe(
+      JPEG_START + expectedSegment + imageData,
+    );
+  });
+
   it('keeps a PNG without metadata unchanged', () => {
     expect(parseContactPhoto(atob(PNG_BASE64))).toEqual({
       binary: atob(PNG_BASE64),

@@ -152,6 +152,9 @@ describe('vCard reader', () => {
 
   it.each([
     [['EMAIL:a@example.org'], 'unnamed'],
+    [['FN:\u200B'], 'unnamed'],
+    [['FN;CHARSET=GB2312;QUOTED-PRINTABLE:=D2=B6=C7=BF'], 'unreadableName'],
+    [['FN;CHARSET=ISO-2022-JP:\x1B$B;3ED\x1B(B'], 'unreadableName'],
     [['FN:Book club', 'KIND:group'], 'notAPerson'],
     [['FN:Book club', 'X-ADDRESSBOOKSERVER-KIND:group'], 'notAPerson'],
     [['FN:Acme', 'N:Acme;;;;', 'X-ABShowAs:COMPANY'], 'notAPerson'],
@@ -163,6 +166,22 @@ describe('vCard reader', () => {
       candidates: [{ name: 'Éloïse Rook' }],
       omissions: [expectedReason],
     });
+  });
+
+  it('reads a card that has a very long line without a colon', () => {
+    expect(
+      readCandidate(['FN:Ada', `PHOTO;BASE64${'A'.repeat(12_000_000)}`]).name,
+    ).toBe('Ada');
+  });
+
+  it('prefers the address with PREF=1', () => {
+    expect(
+      readCandidate([
+        'FN:Ada',
+        'EMAIL;PREF=2:b@example.org',
+        'EMAIL;PREF=1:a@example.org',
+      ]).emails[0],
+    ).toBe('a@example.org');
   });
 
   it('omits a truncated card', () => {

@@ -57,6 +57,11 @@ describe('refused backups', () => {
   });
 
   it.each([
+    [
+      'backslashes in paths',
+      buildZip({ 'data.json': DATA, 'photos\\swim.jpg': 'photo' }),
+      /backslashes/,
+    ],
     ['a text file', Buffer.from('hello'), /not a zip/],
     ['a truncated zip', CLEAN_ZIP.slice(0, -40), /incomplete/],
     [
@@ -257,6 +262,21 @@ describe('accepted backups', () => {
       friends: [{ nextCheckInAt: '2027-02-08' }],
       catchUps: [{ day: '2027-02-01' }],
     });
+  });
+
+  it('keeps a second, different birthday as a family date', async () => {
+    const friends = [buildFriend({ birthdayMonth: 3, birthdayDay: 6 })];
+    const specialDates = [
+      buildDate({ kind: 'birthday', month: 6 }),
+      buildDate({ kind: 'birthday' }),
+    ];
+    expect(
+      (await importIntoNewApp(buildZipWithTables({ friends, specialDates })))
+        .specialDates,
+    ).toMatchObject([
+      { kind: 'family', month: 6 },
+      { kind: 'birthday', month: 3 },
+    ]);
   });
 
   it('aligns the birthday mirror and keeps its id and done mark', async () => {

@@ -137,6 +137,51 @@ describe('contact import', () => {
     ]);
   });
 
+  it('recognises a renamed friend whose card has gained a birthday', async () => {
+    await importVcard(buildVcard(['FN:Helen Oss', 'TEL:555 0100']));
+    await saveFriendForm(app.runtime, {
+      id: (await readFriends())[0].id,
+      name: 'Mum',
+    });
+    await importVcard(
+      buildVcard(['FN:Helen Oss', 'TEL:555 0100', 'BDAY:--0803']),
+    );
+    expect(await readFriends()).toMatchObject([
+      { name: 'Mum', birthdayMonth: 8 },
+    ]);
+  });
+
+  it.each([
+    ['John Doe', 'Mr. John Doe', 1],
+    ['Ada', '\u202AAda\u202C', 1],
+    ['Mr Oss', 'Mrs Oss', 2],
+  ])('counts %s and %s as %i', async (friendName, cardName, expectedCount) => {
+    await saveFriendForm(app.runtime, { name: friendName });
+    await importVcard(buildVcard([`FN:${cardName}`]));
+    expect(await readFriends()).toHaveLength(expectedCount);
+  });
+
+  it('takes an anniversary that is written twice once, with its year', async () => {
+    await importVcard(
+      buildVcard([
+        'FN:Ada',
+        'ANNIVERSARY:--0620',
+        'item1.X-ABDATE:2015-06-20',
+        'item1.X-ABLabel:anniversary',
+      ]),
+    );
+    expect((await readSnapshot(app.runtime)).specialDates).toMatchObject([
+      { year: 2015 },
+    ]);
+  });
+
+  it('keeps a person with a date of death in memory', async () => {
+    await importVcard(
+      buildVcard(['FN:Gran', 'BDAY:19300101', 'DEATHDATE:20200101']),
+    );
+    expect(await readFriends()).toMatchObject([{ status: 'remembered' }]);
+  });
+
   it('keeps namesakes with different phone numbers apart', async () => {
     await importVcard(
       buildVcard(['FN:Sam Lee', 'TEL:555 0100']) +

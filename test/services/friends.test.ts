@@ -1,5 +1,10 @@
 import { readSnapshot } from '../../src/services/backup/snapshots';
-import { deleteFriend, setFriendStatus } from '../../src/services/friends';
+import {
+  deleteFriend,
+  setFriendStatus,
+  updateFriend,
+} from '../../src/services/friends';
+import { saveNudge } from '../../src/services/nudges';
 import { addPhoto } from '../../src/services/scrapbook';
 import {
   deleteSpecialDate,
@@ -104,6 +109,25 @@ describe('friends', () => {
       friends: [{ birthdayMonth: null }],
       specialDates: [],
     });
+  });
+
+  it('refuses to update a friend who has been deleted', async () => {
+    const { runtime } = await launchApp();
+    await expect(updateFriend(runtime, 'mirel', {})).rejects.toMatchObject({
+      code: 'recordNotFound',
+    });
+  });
+
+  it('refuses a new nudge about a remembered friend', async () => {
+    const { runtime } = await launchApp();
+    await saveFriendForm(runtime, { status: 'remembered' });
+    await expect(
+      saveNudge(
+        runtime,
+        { id: 'nudge', friendId: 'mirel' },
+        { title: 'Ask', dueAt: '2027-03-02T09:00' },
+      ),
+    ).rejects.toThrow('in memory');
   });
 
   it('keeps only dates and nudges for a paused friend', async () => {

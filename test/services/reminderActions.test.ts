@@ -87,6 +87,16 @@ describe('reminder lists', () => {
     expect(await readReminders(runtime)).toMatchObject([{ occurrence }]);
   });
 
+  it('keeps a snoozed date for a week after its second reminder', async () => {
+    const { runtime } = await launchWithTables(
+      { specialDates: [buildDate({ snoozedUntil: '2027-03-15' })] },
+      { now: '2027-03-22T12:00' },
+    );
+    expect(await readReminders(runtime)).toMatchObject([
+      { occurrence: '2027-03-06' },
+    ]);
+  });
+
   it('orders due check-ins most overdue first, then due nudges', async () => {
     const { runtime } = await launchWithTables({
       friends: [
@@ -241,6 +251,15 @@ describe('notification actions', () => {
     await app.pressAction('done');
     expect(await readSnapshot(app.runtime)).toEqual(expectedSnapshot);
     expect(await listPending(app)).toEqual([]);
+  });
+
+  it('ignores Done for a nudge that has been moved since', async () => {
+    const app = await deliverFirstNotification({ nudges: [buildNudge()] });
+    await snoozeReminder(app.runtime, (await readReminders(app.runtime))[0], 3);
+    await app.pressAction('done');
+    expect(await listPending(app)).toMatchObject([
+      { time: '2027-03-04T18:00' },
+    ]);
   });
 
   it('holds a cold-start tap until a screen can open it', async () => {

@@ -77,7 +77,8 @@ async function createSimulation(seed, friendCount) {
         { id: createId(), friendId },
         { kind: 'gotcha', label: '', petName: createToken(), date: pickDate() },
       ),
-    friendId => {
+    async friendId => {
+      await setFriendStatus(runtime, friendId, 'active');
       const day = formatLocalTime(
         device.epochMs + random.getInteger(1, 40) * DAY_MS,
         device.timeZone,

@@ -1,11 +1,10 @@
-import { useEffect } from 'react';
-
 import { useNavigation } from '@react-navigation/native';
 import { useController, useWatch } from 'react-hook-form';
 
 import { useOverlay } from '../../context/overlayContext';
 import { useRuntime } from '../../context/runtimeContext';
 import { useActions } from '../../hooks/useActions';
+import { useCaptureDraft } from '../../hooks/useCaptureDraft';
 import { useLifecycleListener } from '../../hooks/useLifecycleListener';
 import { saveWithoutClosing, useRecordForm } from '../../hooks/useRecordForm';
 import {
@@ -17,7 +16,6 @@ import {
   createCaptureFormSchema,
 } from '../../rules/schemas/forms';
 import { saveCapture } from '../../services/quickCapture';
-import { updateDeviceState } from '../../services/settings';
 import type { CaptureFormValues } from '../../types/forms';
 import FormChipField from '../form/FormChipField';
 import FormDueTimeField from '../form/FormDueTimeField';
@@ -33,6 +31,7 @@ const CaptureForm = ({ draft }: { draft: string }) => {
   const navigation = useNavigation();
   const overlay = useOverlay();
   const { runAction } = useActions();
+  const saveDraft = useCaptureDraft({ containsEarlierDraft: true });
   const { form, id } = useRecordForm({
     createSchema: () => createCaptureFormSchema(runtime.clock.getLocalTime()),
     createDefaults: () => ({
@@ -57,23 +56,13 @@ const CaptureForm = ({ draft }: { draft: string }) => {
     const { text, friendId } = form.getValues();
     if (state !== 'active' && text.trim() !== '') {
       runAction(async () => {
-        await updateDeviceState(runtime, { captureDraft: text });
+        await saveDraft(text);
         if (kind === 'note' && friendId !== '') {
           await saveWithoutClosing(form, handleSave);
         }
       });
     }
   });
-
-  // Closing the form discards the draft. Android also unmounts it in the background, which must not.
-  useEffect(
-    () => () => {
-      if (runtime.platform.lifecycle.getState() === 'active') {
-        runAction(() => updateDeviceState(runtime, { captureDraft: '' }));
-      }
-    },
-    [runAction, runtime],
-  );
 
   return (
     <FormLayout

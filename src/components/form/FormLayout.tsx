@@ -50,12 +50,12 @@ const FormLayout = <Input extends FieldValues, Output>({
   const navigation = useNavigation();
   const theme = useTheme();
   const { isDirty } = useFormState({ control: form.control });
-  const liftDiscardGuard = useDiscardGuard(isDirty || hasUnsavedContent);
+  const disableDiscardGuard = useDiscardGuard(isDirty || hasUnsavedContent);
   const { isBusy, runGuarded } = useBusyGuard();
   const [saveError, setSaveError] = useState<string | null>(null);
 
   const closeForm = (navigateAway: () => void = navigation.goBack): void => {
-    liftDiscardGuard();
+    disableDiscardGuard();
     if (navigation.isFocused()) {
       navigateAway();
     }

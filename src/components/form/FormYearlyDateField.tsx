@@ -10,6 +10,7 @@ import { useDatePicker } from '../../hooks/useDatePicker';
 import { useDialogs } from '../../hooks/useDialogs';
 import { buildDay, getYear, isValidDay, splitDay } from '../../rules/calendar';
 import {
+  isEmptyDateInput,
   toYearlyDateInput,
   type YearlyDateInput,
 } from '../../rules/schemas/forms';
@@ -31,7 +32,6 @@ const FormYearlyDateField = <Input extends FieldValues, Output>({
   const pickDate = useDatePicker();
   const { chooseOption } = useDialogs();
   const input: YearlyDateInput = field.value;
-  const isEmpty = input.day === '' && input.month === null && input.year === '';
 
   const handleMonthPress = async (): Promise<void> => {
     const month = await chooseOption(
@@ -98,7 +98,7 @@ const FormYearlyDateField = <Input extends FieldValues, Output>({
           Icon={CalendarDays}
           onPress={handleCalendarPress}
         />
-        {!isEmpty && (
+        {!isEmptyDateInput(input) && (
           <Chip
             title="Clear"
             Icon={X}

@@ -10,7 +10,7 @@ import { useRuntime } from '../../context/runtimeContext';
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useLifecycleListener } from '../../hooks/useLifecycleListener';
-import { useMarkCaughtUp } from '../../hooks/useMarkCaughtUp';
+import { useReminderActions } from '../../hooks/useReminderActions';
 import { useUnfinishedTaskRunner } from '../../hooks/useUnfinishedTask';
 import { buildContactUrl } from '../../rules/contactLinks';
 import IconButton from '../IconButton';
@@ -27,7 +27,7 @@ const FriendContactButtons = () => {
   const overlay = useOverlay();
   const friend = useFriend();
   const { showMessage } = useDialogs();
-  const markFriendCaughtUp = useMarkCaughtUp();
+  const { markDone } = useReminderActions();
   const runUnfinishedTask = useUnfinishedTaskRunner();
   const isHandedOffRef = useRef(false);
 
@@ -55,7 +55,7 @@ const FriendContactButtons = () => {
       friend.lastContactAt !== clock.getToday() &&
       (await runUnfinishedTask(() => showMessage(question)))
     ) {
-      markFriendCaughtUp(friend);
+      markDone({ kind: 'checkIn', friend });
     }
   });
 

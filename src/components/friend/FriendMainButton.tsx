@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 
 import { useFriend } from '../../context/friendContext';
 import { useDialogs } from '../../hooks/useDialogs';
-import { useMarkCaughtUp } from '../../hooks/useMarkCaughtUp';
+import { useReminderActions } from '../../hooks/useReminderActions';
 import {
   PHOTO_SOURCE_OPTIONS,
   usePhotoPicker,
@@ -18,17 +18,15 @@ import Button from '../Button';
 const FriendMainButton = ({ activeTab }: { activeTab: FriendTabName }) => {
   const navigation = useNavigation();
   const friend = useFriend();
-  const markFriendCaughtUp = useMarkCaughtUp();
+  const { markDone } = useReminderActions();
   const { isCoolingDown, startCooldown } = useTapCooldown();
   const { chooseOption } = useDialogs();
   const pickPhoto = usePhotoPicker();
   const friendId = friend.id;
 
   const handleCaughtUp = (): void => {
-    if (!isCoolingDown) {
-      startCooldown();
-      markFriendCaughtUp(friend);
-    }
+    startCooldown();
+    markDone({ kind: 'checkIn', friend });
   };
 
   const handleAddPhoto = async (): Promise<void> => {
@@ -68,6 +66,7 @@ const FriendMainButton = ({ activeTab }: { activeTab: FriendTabName }) => {
   return (
     <Button
       Icon={Plus}
+      isCoolingDown={isCoolingDown}
       style={styles.button}
       {...buttonsByTab[isInMemory ? 'Notes' : activeTab]}
     />

@@ -13,13 +13,13 @@ import LockCover from './LockCover';
 
 /** Covers `children` instead of unmounting them, so that a half-written form survives the lock. */
 const LockGate = ({ children }: PropsWithChildren) => {
-  const { systemClock } = usePlatform();
+  const { lifecycle, systemClock } = usePlatform();
   const dispatch = useInterfaceDispatch();
   const status = useInterfaceState(state => state.lock.status);
   const hasBeenUnlocked = useInterfaceState(
     state => state.lock.hasBeenUnlocked,
   );
-  const { lockEnabled = true, themeId } = useLiveQuery(settingsQuery) ?? {};
+  const { lockEnabled, themeId } = useLiveQuery(settingsQuery) ?? {};
   const isHidden = status !== 'unlocked';
 
   useEffect(() => {
@@ -28,9 +28,16 @@ const LockGate = ({ children }: PropsWithChildren) => {
     }
   }, [dispatch, themeId]);
 
+  // A prompt can succeed after the app has left the foreground, and that absence counts too.
+  useEffect(() => {
+    if (lockEnabled && !isHidden && lifecycle.getState() === 'background') {
+      dispatch(coverApp(systemClock.getEpochMs()));
+    }
+  }, [dispatch, isHidden, lifecycle, lockEnabled, systemClock]);
+
   // `inactive` does not count, because the biometric prompt itself causes it.
   useLifecycleListener(state => {
-    if (state === 'background' && lockEnabled) {
+    if (state === 'background' && lockEnabled !== false) {
       dispatch(coverApp(systemClock.getEpochMs()));
     } else if (state === 'active') {
       dispatch(resumeApp(systemClock.getEpochMs()));

@@ -8,6 +8,7 @@ import { CARD_RADIUS } from '../../constants/layout';
 import { useRuntime } from '../../context/runtimeContext';
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useActions } from '../../hooks/useActions';
+import { useTapCooldown } from '../../hooks/useTapCooldown';
 import { capitalizeText, joinDetails } from '../../rules/text';
 import { setGiftStatus } from '../../services/gifts';
 import type { GiftIdea, GiftStatus } from '../../types/records';
@@ -30,6 +31,12 @@ const GiftRow = ({ gift }: { gift: GiftIdea }) => {
   const { runAction } = useActions();
   const { Icon, nextStatus } = STATUS_INFO[gift.status];
   const statusTitle = capitalizeText(gift.status);
+  const { isCoolingDown, startCooldown } = useTapCooldown();
+
+  const handleStatusPress = (): void => {
+    startCooldown();
+    runAction(() => setGiftStatus(runtime, gift.id, nextStatus));
+  };
 
   return (
     <ListRow
@@ -42,9 +49,8 @@ const GiftRow = ({ gift }: { gift: GiftIdea }) => {
           Icon={Icon}
           variant={gift.status === 'bought' ? 'primary' : 'secondary'}
           style={styles.statusButton}
-          onPress={() =>
-            runAction(() => setGiftStatus(runtime, gift.id, nextStatus))
-          }
+          isCoolingDown={isCoolingDown}
+          onPress={handleStatusPress}
         />
       }
       style={styles.card}

@@ -1,6 +1,5 @@
-import { useEffect, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import {
-  AccessibilityInfo,
   KeyboardAvoidingView,
   Pressable,
   ScrollView,
@@ -13,8 +12,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FIXED_COLORS } from '../../data/palettes';
 import { createStylesHook } from '../../hooks/createStylesHook';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useEntranceProgress } from '../../hooks/useEntranceProgress';
+import { useTapCooldown } from '../../hooks/useTapCooldown';
 import AppText from '../AppText';
 import Button from '../Button';
 import FadeInView from '../FadeInView';
@@ -42,7 +43,9 @@ const Sheet = ({
     transform: [{ translateY: (1 - progress.value) * SLIDE_DISTANCE }],
   }));
   useBackButton(onDismiss);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
+  // The second half of a double tap must not choose an option, least of all Delete.
+  const { isCoolingDown } = useTapCooldown({ startsOnMount: true });
 
   return (
     <KeyboardAvoidingView
@@ -89,6 +92,9 @@ const Sheet = ({
           />
         )}
       </Animated.View>
+      {isCoolingDown && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
     </KeyboardAvoidingView>
   );
 };

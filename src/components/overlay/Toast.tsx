@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CARD_RADIUS, GUTTER, TAB_BAR_CLEARANCE } from '../../constants/layout';
 import type { ToastMessage } from '../../context/overlayContext';
 import { createStylesHook } from '../../hooks/createStylesHook';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import AppText from '../AppText';
 import FadeInView from '../FadeInView';
 import Touchable from '../Touchable';
@@ -22,8 +22,8 @@ const Toast = ({ message, onHide }: ToastProps) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
+  useAnnouncement(message.text);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message.text);
     const timer = setTimeout(
       onHide,
       message.onUndo ? UNDO_TIMEOUT_MS : MESSAGE_TIMEOUT_MS,

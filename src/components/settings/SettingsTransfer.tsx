@@ -19,7 +19,7 @@ const SettingsTransfer = () => {
   const lastBackupAt = useLiveQuery(settingsQuery)?.lastBackupAt;
   const exportHint = lastBackupAt
     ? `Last export ${formatLongDay(clock.toLocalDay(lastBackupAt), today)}`
-    : 'Not exported yet';
+    : 'Keep a copy of your circle';
 
   return (
     <>

@@ -1,3 +1,4 @@
+import { joinNameAndNickname } from '../../rules/names';
 import { friendFieldsSchema, friendSchema } from '../../rules/schemas/records';
 import type { Friend, FriendSummary } from '../../types/records';
 import type { Reader } from '../database';
@@ -17,7 +18,7 @@ export const friendsTable = new RecordTable<Friend>({
   schema: friendSchema,
   fields: friendFieldsSchema.shape,
   searchColumns: {
-    searchName: friend => `${friend.name} ${friend.nickname ?? ''}`,
+    searchName: joinNameAndNickname,
     searchText: friend => friend.originStory,
   },
 });

@@ -11,7 +11,7 @@ import {
 } from 'react-native-zip-archive';
 
 import type { Archive, ArchiveOptions } from '../archive';
-import { hasErrorCode } from './errorCode';
+import { hasNativeErrorCode } from './errorCode';
 
 // Most bytes are photos, which a higher level would not shrink.
 const COMPRESSION_LEVEL = BEST_SPEED;
@@ -56,7 +56,7 @@ export const archive: Archive = {
       );
       return 'extracted';
     } catch (error) {
-      if (hasErrorCode(error, ErrorCodes.WRONG_PASSWORD)) {
+      if (hasNativeErrorCode(error, ErrorCodes.WRONG_PASSWORD)) {
         return 'wrongPassword';
       }
       throw error;

@@ -11,7 +11,7 @@ import Share from 'react-native-share';
 
 import type { DocumentKind, Documents } from '../documents';
 import { deleteMatchingEntries } from './directoryCleanup';
-import { hasErrorCode } from './errorCode';
+import { hasNativeErrorCode } from './errorCode';
 import { toFilePath, toFileUri } from './fileUri';
 
 const ZIP_MIME_TYPE = 'application/zip';
@@ -38,7 +38,7 @@ export const documents: Documents = {
       const [{ uri, size }] = await pick({ type: typesByKind[kind] });
       return { uri, size: size ?? null };
     } catch (error) {
-      if (hasErrorCode(error, errorCodes.OPERATION_CANCELED)) {
+      if (hasNativeErrorCode(error, errorCodes.OPERATION_CANCELED)) {
         return null;
       }
       throw error;
@@ -87,7 +87,7 @@ export const documents: Documents = {
       }
       return 'completed';
     } catch (error) {
-      if (hasErrorCode(error, errorCodes.OPERATION_CANCELED)) {
+      if (hasNativeErrorCode(error, errorCodes.OPERATION_CANCELED)) {
         return 'cancelled';
       }
       throw error;

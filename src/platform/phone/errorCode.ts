@@ -1,5 +1,5 @@
 /** A native module can reject with a plain object, so this does not test for `Error`. */
-export function hasErrorCode(error: unknown, code: string): boolean {
+export function hasNativeErrorCode(error: unknown, code: string): boolean {
   return (
     typeof error === 'object' &&
     error !== null &&

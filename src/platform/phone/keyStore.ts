@@ -1,7 +1,7 @@
 import EncryptedStorage from 'react-native-encrypted-storage';
 
 import type { KeyStore } from '../keyStore';
-import { hasErrorCode } from './errorCode';
+import { hasNativeErrorCode } from './errorCode';
 
 const ITEM_NAME = 'dearfolk.databaseKey';
 // errSecItemNotFound
@@ -21,7 +21,7 @@ export const keyStore: KeyStore = {
     try {
       await EncryptedStorage.removeItem(ITEM_NAME);
     } catch (error) {
-      if (!hasErrorCode(error, IOS_ITEM_NOT_FOUND_CODE)) {
+      if (!hasNativeErrorCode(error, IOS_ITEM_NOT_FOUND_CODE)) {
         throw error;
       }
     }

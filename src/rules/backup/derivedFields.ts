@@ -13,6 +13,7 @@ import {
 import { getLaterDay, isValidDay } from '../calendar';
 import { addRhythmInterval } from '../checkIns';
 import { groupByKey } from '../collections';
+import { isSameMonthAndDay } from '../yearlyDates';
 import { createBackupError } from './snapshotValidation';
 
 interface DerivationOptions {
@@ -53,7 +54,7 @@ function alignBirthdayDate(
   if (date.id === mirror.id) {
     return [mirror];
   }
-  const isDuplicate = date.month === mirror.month && date.day === mirror.day;
+  const isDuplicate = isSameMonthAndDay(date, mirror);
   return isDuplicate
     ? []
     : [{ ...date, kind: 'family', label: date.label || 'Birthday' }];
@@ -91,7 +92,11 @@ export function deriveSnapshotFields(
     }
 
     const birthday = getBirthday(friend);
-    const mirror = birthdayDatesByFriendId.get(friend.id)?.[0];
+    const birthdayDates = birthdayDatesByFriendId.get(friend.id);
+    const mirror =
+      birthdayDates?.find(
+        date => birthday && isSameMonthAndDay(date, birthday),
+      ) ?? birthdayDates?.[0];
     if (mirror) {
       mirrorsByFriendId.set(friend.id, { ...mirror, ...birthday });
     } else if (birthday) {

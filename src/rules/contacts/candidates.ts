@@ -1,7 +1,6 @@
 import type { z } from 'zod/v3';
 
 import type {
-  CandidateDate,
   CandidateList,
   ImportCandidate,
   OmissionReason,
@@ -12,11 +11,17 @@ import {
   friendFieldsSchema,
   specialDateFieldsSchema,
 } from '../schemas/records';
+import { listNewDates, mergeBirthday } from './dateMerge';
 import { getCandidateIdentity, IdentityIndex } from './identity';
 import { REPLACEMENT_CHARACTER } from './vcardProperties';
 
 /** Years that address books write when the year is unknown. */
 const PLACEHOLDER_YEARS = [0, 1, 1604];
+// Only the first phone and e-mail are imported; the others serve to recognise the person.
+const MAX_DETAIL_COUNT = 20;
+// Zero-width spaces and direction marks, which come along when a name is pasted.
+const INVISIBLE_CHARACTERS = /[\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
+const CONTROL_CHARACTER = /\p{Cc}/u;
 
 /** Returns null for a date that does not exist. */
 export function normalizeContactDate({
@@ -61,16 +66,14 @@ function validateCandidate(
   candidate: ImportCandidate,
 ): ImportCandidate | OmissionReason {
   const { shape } = friendFieldsSchema;
-  if (candidate.name === '') {
+  const name = candidate.name.replace(INVISIBLE_CHARACTERS, '').trim();
+  if (name === '') {
     return 'unnamed';
   }
-  if (
-    candidate.name.includes(REPLACEMENT_CHARACTER) ||
-    candidate.name.includes('\0')
-  ) {
+  if (name.includes(REPLACEMENT_CHARACTER) || CONTROL_CHARACTER.test(name)) {
     return 'unreadableName';
   }
-  if (!shape.name.safeParse(candidate.name).success) {
+  if (!shape.name.safeParse(name).success) {
     return 'nameTooLong';
   }
 
@@ -85,6 +88,7 @@ function validateCandidate(
   };
   return {
     ...candidate,
+    name,
     nickname:
       candidate.nickname !== null &&
       checkField(shape.nickname, candidate.nickname)
@@ -99,47 +103,8 @@ function validateCandidate(
   };
 }
 
-export function isSameMonthAndDay(
-  left: YearlyDate,
-  right: YearlyDate,
-): boolean {
-  return left.month === right.month && left.day === right.day;
-}
-
-/** Fills a missing birthday, or the missing year of the same birthday. */
-export function completeBirthday(
-  existing: YearlyDate | null,
-  incoming: YearlyDate | null,
-): YearlyDate | null {
-  const addsYear =
-    existing?.year === null &&
-    incoming !== null &&
-    isSameMonthAndDay(existing, incoming);
-  return addsYear ? incoming : existing ?? incoming;
-}
-
-/** A date counts as known if its day matches, or if its label does and the user moved it. */
-export function listNewDates(
-  existingDates: CandidateDate[],
-  incomingDates: CandidateDate[],
-): CandidateDate[] {
-  const movedDates = existingDates.filter(
-    existing =>
-      !incomingDates.some(incoming => isSameMonthAndDay(existing, incoming)),
-  );
-  return incomingDates.filter(
-    (incoming, index) =>
-      index ===
-        incomingDates.findIndex(
-          other =>
-            other.label === incoming.label &&
-            isSameMonthAndDay(other, incoming),
-        ) &&
-      !existingDates.some(existing => isSameMonthAndDay(existing, incoming)) &&
-      !movedDates.some(
-        moved => moved.kind === incoming.kind && moved.label === incoming.label,
-      ),
-  );
+function mergeDetails(first: string[], second: string[]): string[] {
+  return [...new Set([...first, ...second])].slice(0, MAX_DETAIL_COUNT);
 }
 
 function mergeCandidates(
@@ -149,10 +114,10 @@ function mergeCandidates(
   return {
     ...first,
     nickname: first.nickname ?? second.nickname,
-    birthday: completeBirthday(first.birthday, second.birthday),
+    birthday: mergeBirthday(first.birthday, second.birthday),
     dates: [...first.dates, ...listNewDates(first.dates, second.dates)],
-    phones: [...new Set([...first.phones, ...second.phones])],
-    emails: [...new Set([...first.emails, ...second.emails])],
+    phones: mergeDetails(first.phones, second.phones),
+    emails: mergeDetails(first.emails, second.emails),
     photo: first.photo ?? second.photo,
     omissions: [...new Set([...first.omissions, ...second.omissions])],
   };

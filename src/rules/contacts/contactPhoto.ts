@@ -3,6 +3,13 @@ const JPEG_FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
 const JPEG_SCAN_MARKER = 0xda;
 // APP1 holds EXIF and XMP, and APP13 holds IPTC. All three can carry a location.
 const JPEG_METADATA_MARKERS = [0xe1, 0xed];
+// An EXIF entry up to its value byte: tag 0x0112, type SHORT, count 1.
+const ORIENTATION_ENTRY = {
+  bigEndian: '\x01\x12\0\x03\0\0\0\x01\0',
+  littleEndian: '\x12\x01\x03\0\x01\0\0\0',
+};
+const SINGLE_ENTRY_EXIF_HEADER =
+  '\xFF\xE1\0\x22Exif\0\0MM\0\x2A\0\0\0\x08\0\x01';
 const JPEG_END = '\xFF\xD9';
 const PNG_SIGNATURE = '\x89PNG\r\n\x1A\n';
 const PNG_METADATA_CHUNKS = ['eXIf', 'tEXt', 'zTXt', 'iTXt'];
@@ -26,6 +33,20 @@ function readBigEndian(
   return value;
 }
 
+/** Returns an EXIF segment with only the orientation of `segment`, or nothing if it has none. */
+function extractOrientationSegment(segment: string): string {
+  const isLittleEndian = segment.startsWith('Exif\0\0II', 4);
+  const entryStart = isLittleEndian
+    ? ORIENTATION_ENTRY.littleEndian
+    : ORIENTATION_ENTRY.bigEndian;
+  const entryIndex = segment.indexOf(entryStart);
+  if (entryIndex < 0) {
+    return '';
+  }
+  const orientation = segment[entryIndex + entryStart.length];
+  return `${SINGLE_ENTRY_EXIF_HEADER}${ORIENTATION_ENTRY.bigEndian}${orientation}\0\0\0\0\0\0`;
+}
+
 function parseJpeg(binary: string): ContactPhoto | null {
   let output = JPEG_SIGNATURE;
   let longEdge = 0;
@@ -45,9 +66,10 @@ function parseJpeg(binary: string): ContactPhoto | null {
         readBigEndian(binary, offset + 7, 2),
       );
     }
-    if (!JPEG_METADATA_MARKERS.includes(marker)) {
-      output += binary.slice(offset, endOffset);
-    }
+    const segment = binary.slice(offset, endOffset);
+    output += JPEG_METADATA_MARKERS.includes(marker)
+      ? extractOrientationSegment(segment)
+      : segment;
     offset = endOffset;
   }
   return null;

@@ -3,11 +3,15 @@ import type { Friend } from '../../types/records';
 import type { YearlyDate } from '../../types/time';
 import { getBirthday } from '../birthdays';
 import { getDialString } from '../contactLinks';
+import { isHonorific } from '../names';
 import { foldText } from '../search/folding';
 import { hashText } from '../text';
+import { isSameMonthAndDay } from '../yearlyDates';
 
 // The end of a number is the same with or without a country code or trunk prefix.
 const COMPARED_DIGIT_COUNT = 7;
+// Keeps matching linear for a block list with thousands of cards of one name.
+const MAX_NAMESAKE_COUNT = 50;
 
 /** The normalised facts that decide whether two contacts are the same person. */
 interface Identity {
@@ -18,15 +22,21 @@ interface Identity {
   emails: string[];
 }
 
+function buildNameKey(name: string): string {
+  const words = foldText(name)
+    .split(/[\s,.]+/)
+    .filter(Boolean);
+  // In "Mr Oss" and "Mrs Oss", the honorific is all that tells two people apart.
+  const significantWords =
+    words.length > 2 ? words.filter(word => !isHonorific(word)) : words;
+  return significantWords.sort().join(' ');
+}
+
 export function getCandidateIdentity(
   person: Pick<ImportCandidate, 'name' | 'birthday' | 'phones' | 'emails'>,
 ): Identity {
   return {
-    nameKey: foldText(person.name)
-      .split(/[\s,.]+/)
-      .filter(Boolean)
-      .sort()
-      .join(' '),
+    nameKey: buildNameKey(person.name),
     birthday: person.birthday,
     phones: person.phones
       .map(phone => getDialString(phone).slice(-COMPARED_DIGIT_COUNT))
@@ -35,17 +45,16 @@ export function getCandidateIdentity(
   };
 }
 
+function isSameBirthday(left: YearlyDate, right: YearlyDate): boolean {
+  const isSameYear =
+    left.year === null || right.year === null || left.year === right.year;
+  return isSameYear && isSameMonthAndDay(left, right);
+}
+
 /** Tells namesakes apart by birthday or, failing that, by phone and e-mail. */
 function isSamePerson(left: Identity, right: Identity): boolean {
   if (left.birthday && right.birthday) {
-    const { month, day, year } = left.birthday;
-    const isSameYear =
-      year === null ||
-      right.birthday.year === null ||
-      year === right.birthday.year;
-    return (
-      month === right.birthday.month && day === right.birthday.day && isSameYear
-    );
+    return isSameBirthday(left.birthday, right.birthday);
   }
   const isComparable =
     (left.phones.length > 0 && right.phones.length > 0) ||
@@ -64,10 +73,12 @@ export class IdentityIndex<Value> {
     const namesakes =
       this.namesakesByNameKey.get(identity.nameKey) ??
       new Map<Value, Identity>();
-    this.namesakesByNameKey.set(
-      identity.nameKey,
-      namesakes.set(value, identity),
-    );
+    if (namesakes.size < MAX_NAMESAKE_COUNT) {
+      this.namesakesByNameKey.set(
+        identity.nameKey,
+        namesakes.set(value, identity),
+      );
+    }
   }
 
   findMatch(
@@ -85,16 +96,27 @@ export class IdentityIndex<Value> {
   }
 }
 
-function hashIdentity({ nameKey, birthday, phones, emails }: Identity): string {
-  const detail = birthday
-    ? [birthday.year, birthday.month, birthday.day].join('-')
-    : phones[0] ?? emails[0] ?? '';
-  return hashText(`${nameKey}|${detail}`).toString(36);
+/** Lists the contact's fingerprint, then those that it had before it gained a birthday or a detail. */
+function listFingerprints({
+  nameKey,
+  birthday,
+  phones,
+  emails,
+}: Identity): string[] {
+  const birthdayKeys = birthday
+    ? [birthday.year, null].map(year =>
+        [year, birthday.month, birthday.day].join('-'),
+      )
+    : [];
+  const details = [...birthdayKeys, ...phones, ...emails];
+  return (details.length > 0 ? details : ['']).map(detail =>
+    hashText(`${nameKey}|${detail}`).toString(36),
+  );
 }
 
 /** Stored on an imported friend, so that the contact is recognised after the friend is edited. */
 export function getImportFingerprint(candidate: ImportCandidate): string {
-  return hashIdentity(getCandidateIdentity(candidate));
+  return listFingerprints(getCandidateIdentity(candidate))[0];
 }
 
 /** Maps the id of each candidate who is already in the circle to that friend, one to one. */
@@ -124,7 +146,7 @@ export function matchCandidatesToFriends(
   const isUnmatched = (friend: Friend): boolean => !matchedFriends.has(friend);
   // Strongest evidence first, so that a namesake cannot take another candidate's match.
   const strategies: ((identity: Identity) => Friend | undefined)[] = [
-    identity => friendsByFingerprint.get(hashIdentity(identity)),
+    identity => friendsByFingerprint.get(listFingerprints(identity)[0]),
     identity =>
       friendIndex.findMatch(
         identity,
@@ -134,6 +156,10 @@ export function matchCandidatesToFriends(
           isUnmatched(friend),
       ),
     identity => friendIndex.findMatch(identity, isUnmatched),
+    identity =>
+      listFingerprints(identity)
+        .flatMap(fingerprint => friendsByFingerprint.get(fingerprint) ?? [])
+        .find(isUnmatched),
   ];
   const identities = candidates.map(getCandidateIdentity);
   for (const findFriend of strategies) {

@@ -2,8 +2,9 @@ import type { ImportCandidate } from '../../types/contactImport';
 import type { Friend } from '../../types/records';
 import type { Day } from '../../types/time';
 import { getBirthday, toBirthdayFields } from '../birthdays';
-import { addDays, countDaysBetween, getYear } from '../calendar';
-import { completeBirthday } from './candidates';
+import { addDays, countDaysBetween } from '../calendar';
+import { hasFutureYear } from '../yearlyDates';
+import { mergeBirthday } from './dateMerge';
 import { getImportFingerprint } from './identity';
 
 /** Copies the candidate's values into the empty fields of `friend`, and overwrites nothing. */
@@ -13,14 +14,14 @@ export function fillEmptyFields(
   today: Day,
 ): Friend {
   const { birthday } = candidate;
-  const hasFutureYear =
-    birthday !== null && (birthday.year ?? 0) > getYear(today);
   return {
     ...friend,
     ...toBirthdayFields(
-      completeBirthday(
+      mergeBirthday(
         getBirthday(friend),
-        hasFutureYear ? { ...birthday, year: null } : birthday,
+        birthday && hasFutureYear(birthday, today)
+          ? { ...birthday, year: null }
+          : birthday,
       ),
     ),
     nickname: friend.nickname ?? candidate.nickname,

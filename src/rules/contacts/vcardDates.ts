@@ -79,7 +79,7 @@ export function readCardDates(properties: VcardProperty[]): CardDates {
       result.omissions.push('unreadableDate');
     } else if (/^birthday$/i.test(label)) {
       result.birthday ??= date;
-    } else if (/anniversary/i.test(label)) {
+    } else if (/^(wedding )?anniversary$/i.test(label)) {
       result.dates.push({ ...date, kind: 'anniversary', label });
     } else {
       const hasOwnLabel =

@@ -37,6 +37,7 @@ const IMPORTED_PROPERTIES = new Map<string, object>([
   ['photo', RAW],
   ['bday', RAW],
   ['anniversary', RAW],
+  ['deathdate', RAW],
   ['kind', TEXT],
   ['x-abdate', RAW],
   ['x-ablabel', TEXT],
@@ -50,17 +51,27 @@ const DESIGN_SET = {
 
 const NAME_PATTERN = /^(?:([\w-]+)\.)?([\w-]+)/;
 const PARAMETERS_PATTERN = /^((?:"[^"]*"|[^":])*):/;
-const VENDOR_PREFIX = /^x-(?:[\w-]+-)?(?=(?:anniversary|kind|nickname)$)/;
-const LATIN_1_CHARSET = /CHARSET=(ISO-8859-1|WINDOWS-1252)\b/i;
+const VENDOR_PREFIX =
+  /^x-(?:[\w-]+-)?(?=(?:anniversary|deathdate|kind|nickname)$)/;
+const MAX_PARAMETERS_LENGTH = 2000;
+
+function decodeBytes(binary: string, parameterText: string): string {
+  const charset = parameterText.match(/CHARSET="?([\w-]+)/i)?.[1] ?? 'UTF-8';
+  if (/^(ISO-8859-1|WINDOWS-1252)$/i.test(charset)) {
+    // The two differ only in this range.
+    return binary.replace(/[\x80-\x9F]/g, REPLACEMENT_CHARACTER);
+  }
+  // Bytes in another charset can be valid UTF-8 by chance, and would give the wrong letters.
+  const isDecodable = /^UTF-?8$/i.test(charset) || /^[ -~]*$/.test(binary);
+  return (isDecodable ? decodeUtf8(binary) : null) ?? REPLACEMENT_CHARACTER;
+}
 
 function decodeQuotedPrintable(value: string, parameterText: string): string {
   // Android encodes each component separately, so there an encoded semicolon is not a separator.
   const hasPlainSeparators = value.includes(';');
   return value.replace(/(?:=[0-9A-F]{2})+/gi, encodedRun => {
     const binary = unescape(encodedRun.replaceAll('=', '%'));
-    const text = LATIN_1_CHARSET.test(parameterText)
-      ? binary.replace(/[\x80-\x9F]/g, REPLACEMENT_CHARACTER)
-      : decodeUtf8(binary) ?? REPLACEMENT_CHARACTER;
+    const text = decodeBytes(binary, parameterText);
     return hasPlainSeparators ? text.replace(/;/g, '\\;') : text;
   });
 }
@@ -83,7 +94,9 @@ function parseContent(
     parameters: {},
     components: [REPLACEMENT_CHARACTER],
   };
-  const parameterText = content.match(PARAMETERS_PATTERN)?.[1];
+  const parameterText = content
+    .slice(0, MAX_PARAMETERS_LENGTH)
+    .match(PARAMETERS_PATTERN)?.[1];
   if (parameterText === undefined) {
     return unreadableContent;
   }

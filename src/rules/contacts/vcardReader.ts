@@ -29,7 +29,9 @@ function joinNameParts(property: VcardProperty | undefined): string {
 function listContactDetails(properties: VcardProperty[] = []): string[] {
   return rankContactDetails(
     properties.map(({ parameters, components }) => ({
-      label: `${parameters.type ?? ''} ${parameters.pref ? 'pref' : ''}`,
+      label: `${parameters.type ?? ''} ${
+        parameters.pref === '1' ? 'pref' : ''
+      }`,
       value: components[0].replace(/^(tel|mailto):/i, ''),
     })),
   );
@@ -90,6 +92,7 @@ function readCard(
       nickname ??
       '',
     nickname,
+    isDeceased: listValues('deathdate').length > 0,
     birthday,
     dates,
     phones: listContactDetails(propertiesByName.get('tel')),

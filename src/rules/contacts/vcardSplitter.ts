@@ -17,7 +17,8 @@ export interface RawCard {
 /** Joins folded lines and the two kinds of continuation that only vCard 2.1 has. */
 function unfoldLines(binary: string): string {
   const parts: string[] = [];
-  let firstLine = '';
+  let isQuotedPrintable = false;
+  let isBase64 = false;
   let previousLine = '';
   for (const line of binary.split(/\r*\n|\r/)) {
     const isIndented = line[0] === ' ' || line[0] === '\t';
@@ -25,18 +26,19 @@ function unfoldLines(binary: string): string {
       line.length < 20 && (CARD_START.test(line) || CARD_END.test(line));
     if (
       !isBoundary &&
-      previousLine.trimEnd().endsWith('=') &&
-      QUOTED_PRINTABLE_HEADER.test(firstLine)
+      isQuotedPrintable &&
+      previousLine.trimEnd().endsWith('=')
     ) {
       parts[parts.length - 1] = parts[parts.length - 1].trimEnd().slice(0, -1);
       parts.push(line);
     } else if (!isBoundary && isIndented) {
       parts.push(line.slice(1));
-    } else if (!line.includes(':') && BASE64_HEADER.test(firstLine)) {
+    } else if (isBase64 && !line.includes(':')) {
       parts.push(line);
     } else {
       parts.push('\n', line);
-      firstLine = line;
+      isQuotedPrintable = QUOTED_PRINTABLE_HEADER.test(line);
+      isBase64 = BASE64_HEADER.test(line);
     }
     previousLine = line;
   }

@@ -149,11 +149,9 @@ export function listAllReminders(
   sources: ReminderSources,
   today: Day,
 ): Reminder[] {
-  const dateReminders = listDateReminders(
-    sources,
-    addDays(today, -PAST_DATE_RETENTION_DAYS),
-  ).map(reminder => {
-    const snoozeReminder = findSnoozeReminder(reminder, today);
+  const firstDay = addDays(today, -PAST_DATE_RETENTION_DAYS);
+  const dateReminders = listDateReminders(sources, firstDay).map(reminder => {
+    const snoozeReminder = findSnoozeReminder(reminder, firstDay);
     return snoozeReminder && snoozeReminder.occurrence <= today
       ? snoozeReminder
       : reminder;

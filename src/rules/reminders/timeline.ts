@@ -68,7 +68,7 @@ function listRoundUps(
 }
 
 /** Repeats each of `firstReminders` yearly, up to and including `endTime`. */
-function repeatYearly(
+function expandYearlyOccurrences(
   firstReminders: DateReminder[],
   endTime: WallClockTime,
 ): DateReminder[] {
@@ -122,7 +122,10 @@ export function buildTimeline(
 
   const checkIns = listCheckInReminders(sources.friends);
   const firstDateReminders = listDateReminders(sources, firstDay);
-  const dateReminders = repeatYearly(firstDateReminders, comingYearEnd);
+  const dateReminders = expandYearlyOccurrences(
+    firstDateReminders,
+    comingYearEnd,
+  );
   const oneOffReminders = [
     ...firstDateReminders.flatMap(
       reminder => findSnoozeReminder(reminder, firstDay) ?? [],
@@ -146,7 +149,7 @@ export function buildTimeline(
     listLaterEvents: () =>
       sortByTime(
         [
-          ...repeatYearly(firstDateReminders, laterYearsEnd),
+          ...expandYearlyOccurrences(firstDateReminders, laterYearsEnd),
           ...oneOffReminders,
         ].filter(({ time }) => time > comingYearEnd && time <= laterYearsEnd),
       ),

@@ -1,8 +1,8 @@
 import { z } from 'zod/v3';
 
 import type { Day, WallClockTime, YearlyDate } from '../../types/time';
-import { getYear } from '../calendar';
 import { isTitledByLabel } from '../dateLabels';
+import { hasFutureYear } from '../yearlyDates';
 import { findYearlyDateProblem, reportProblem } from './fields';
 import {
   catchUpSchema,
@@ -32,13 +32,21 @@ export function toYearlyDateInput(date: YearlyDate | null): YearlyDateInput {
   };
 }
 
+export function isEmptyDateInput({
+  day,
+  month,
+  year,
+}: YearlyDateInput): boolean {
+  return month === null && (day + year).trim() === '';
+}
+
 /** Returns the date, null for an empty control, or the message for invalid input. */
 function parseYearlyDateInput(
   input: YearlyDateInput,
 ): YearlyDate | null | string {
   const dayText = input.day.trim();
   const yearText = input.year.trim();
-  if (dayText === '' && input.month === null && yearText === '') {
+  if (isEmptyDateInput(input)) {
     return null;
   }
   if (dayText === '' || input.month === null) {
@@ -70,7 +78,7 @@ function findBirthYearProblem(
   birthday: YearlyDate | null,
   today: Day,
 ): string | null {
-  return (birthday?.year ?? 0) > getYear(today)
+  return hasFutureYear(birthday, today)
     ? "A birth year can't be in the future"
     : null;
 }

@@ -2,7 +2,7 @@
 const MIN_TYPO_WORD_LENGTH = 3;
 
 /** True if at most one insertion, deletion, substitution or adjacent swap separates the words. */
-export function isWithinOneEdit(left: string, right: string): boolean {
+function isWithinOneEdit(left: string, right: string): boolean {
   if (Math.abs(left.length - right.length) > 1) {
     return false;
   }

@@ -49,6 +49,11 @@ export function inspectArchiveEntries(
       'The zip has too many files: the limit is 100,000.',
     );
   }
+  if (entries.some(({ path }) => /photos\\|\\data\.json$/.test(path))) {
+    throw createBackupError(
+      'The zip has backslashes in its paths, which a phone cannot unpack. Zip it again with another tool.',
+    );
+  }
   const fileEntries = entries.filter(entry => !entry.isDirectory);
   const jsonEntry = findJsonEntry(fileEntries);
   assertJsonSizeWithinLimit(jsonEntry.size);

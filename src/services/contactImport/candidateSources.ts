@@ -9,7 +9,7 @@ import {
 } from '../../rules/contacts/candidates';
 import { matchCandidatesToFriends } from '../../rules/contacts/identity';
 import { readVcardFile } from '../../rules/contacts/vcardReader';
-import { sortByName } from '../../rules/names';
+import { joinNameAndNickname, sortByName } from '../../rules/names';
 import { foldText } from '../../rules/search/folding';
 import { collapseWhitespace } from '../../rules/text';
 import type {
@@ -50,7 +50,7 @@ async function matchCandidateList(
     candidates: sortByName(candidates).map(candidate => ({
       ...candidate,
       friendId: matches.get(candidate.id)?.id ?? null,
-      searchName: foldText(`${candidate.name} ${candidate.nickname ?? ''}`),
+      searchName: foldText(joinNameAndNickname(candidate)),
     })),
   };
 }
@@ -71,6 +71,7 @@ function convertDeviceContact(
     id: String(index),
     name: collapseWhitespace(contact.displayName ?? '') || personalName,
     nickname: null,
+    isDeceased: false,
     birthday,
     dates: [],
     phones: rankContactDetails(contact.phones),

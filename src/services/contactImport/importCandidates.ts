@@ -5,7 +5,7 @@ import {
 } from '../../database/tables/friends';
 import { specialDatesTable } from '../../database/tables/specialDates';
 import { rescheduleCheckIn } from '../../rules/checkIns';
-import { listNewDates } from '../../rules/contacts/candidates';
+import { listNewDates } from '../../rules/contacts/dateMerge';
 import {
   fillEmptyFields,
   staggerFirstCheckIn,
@@ -98,11 +98,15 @@ export function importCandidates(
     candidate => candidate.friendId === null,
   ).length;
 
-  const createFriend = (name: string, index: number): Friend => {
-    const friend = {
+  const createFriend = (
+    { name, isDeceased }: MatchedCandidate,
+    index: number,
+  ): Friend => {
+    const friend: Friend = {
       ...createBlankFriend(context.createId(), context.clock.getInstant()),
       name,
       relationship,
+      status: isDeceased ? 'remembered' : 'active',
     };
     return staggerFirstCheckIn(
       rescheduleCheckIn(friend, { rhythm }, today),
@@ -127,7 +131,7 @@ export function importCandidates(
             ? null
             : await friendsTable.findById(transaction, candidate.friendId);
         const friend = fillEmptyFields(
-          saved ?? createFriend(candidate.name, addedCount),
+          saved ?? createFriend(candidate, addedCount),
           candidate,
           today,
         );

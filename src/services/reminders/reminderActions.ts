@@ -6,7 +6,7 @@ import { buildWallClockTime, getTimeOfDay } from '../../rules/calendar';
 import type { NotificationKey } from '../../rules/reminders/notificationId';
 import { getSnoozeDay } from '../../rules/reminders/reminderList';
 import type { Friend, Nudge, SpecialDate } from '../../types/records';
-import type { Reminder } from '../../types/reminders';
+import type { CompletableReminder, Reminder } from '../../types/reminders';
 import { markCaughtUp } from '../catchUps';
 import type { ServiceContext, Undo } from '../context';
 import { writeRecords } from '../recordWrites';
@@ -42,7 +42,7 @@ function completeNudge(
 
 export function completeReminder(
   context: ServiceContext,
-  reminder: Reminder,
+  reminder: CompletableReminder,
 ): Promise<Undo> {
   switch (reminder.kind) {
     case 'checkIn':
@@ -83,7 +83,7 @@ export function snoozeReminder(
   }
 }
 
-/** Handles a notification's "Done". It changes nothing if the reminder is already handled or gone. */
+/** Handles a notification's "Done". It changes nothing if the reminder was handled, moved or deleted. */
 export async function completeNotification(
   context: ServiceContext,
   key: NotificationKey,
@@ -92,7 +92,7 @@ export async function completeNotification(
     const nudge = await context.database.read(reader =>
       nudgesTable.findById(reader, key.recordId),
     );
-    if (nudge?.state === 'scheduled') {
+    if (nudge?.state === 'scheduled' && nudge.dueAt === key.occurrence) {
       await completeNudge(context, nudge.id);
     }
   } else if (key.kind === 'checkIn') {

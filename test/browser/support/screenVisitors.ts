@@ -93,7 +93,7 @@ async function visitTabs(app: AppDriver, inspect: Inspect, tabNames: string[]) {
   }
 }
 
-export async function tourEmptyScreens(
+export async function visitEmptyScreens(
   app: AppDriver,
   themeId: string,
   inspect: Inspect,
@@ -125,7 +125,7 @@ export async function tourEmptyScreens(
   await inspect('key error');
 }
 
-export async function tourMainScreens(
+export async function visitMainScreens(
   app: AppDriver,
   themeId: string,
   inspect: Inspect,
@@ -157,7 +157,7 @@ export async function tourMainScreens(
   await inspect('lock');
 }
 
-export async function tourProfileScreens(
+export async function visitProfileScreens(
   app: AppDriver,
   themeId: string,
   inspect: Inspect,
