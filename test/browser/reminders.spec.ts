@@ -1,4 +1,8 @@
-import { buildFullBackupData } from '../support/recordBuilders';
+import {
+  buildBackupData,
+  buildDate,
+  buildFullBackupData,
+} from '../support/recordBuilders';
 import { expect, HOUR_MS, test } from './support/fixtures';
 
 test.beforeEach(({ app }) => app.openApp({ data: buildFullBackupData() }));
@@ -81,6 +85,17 @@ test('a tapped notification opens its friend', async ({ app }) => {
   const [notification] = await app.callPreview('delivered');
   await app.callPreview('press', notification.id, 'default');
   await expect(app.getControl('Mirel Oss', 'heading')).toBeVisible();
+});
+
+test('a large circle lists its distant dates too', async ({ app }) => {
+  const specialDates = [3, 9].flatMap(month =>
+    Array.from({ length: 30 }, () => buildDate({ month, day: 20 })),
+  );
+  await app.callPreview('restore', buildBackupData({ specialDates }));
+  await app.selectTab('Reminders');
+  await expect(app.getControl('Later', 'heading').locator('..')).toHaveText(
+    'Later60',
+  );
 });
 
 test('a tapped round-up opens Reminders', async ({ app }) => {

@@ -14,7 +14,7 @@ import { groupByKey, indexById } from '../collections';
 import { getNextOpenOccurrence, getSnoozedOccurrence } from '../yearlyDates';
 
 export const UPCOMING_DAY_COUNT = 30;
-const PAST_DATE_RETENTION_DAYS = 7;
+export const PAST_DATE_RETENTION_DAYS = 7;
 
 type DateSources = Pick<ReminderSources, 'friends' | 'specialDates'>;
 type NudgeSources = Pick<ReminderSources, 'friends' | 'nudges'>;
