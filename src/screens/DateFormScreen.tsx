@@ -11,10 +11,8 @@ import { useRuntime } from '../context/runtimeContext';
 import { DATE_KIND_INFO } from '../data/dateKinds';
 import { useChildRecordForm } from '../hooks/useChildRecordForm';
 import { isPetDate, isTitledByLabel } from '../rules/dateLabels';
-import {
-  createDateFormSchema,
-  toYearlyDateInput,
-} from '../rules/schemas/forms';
+import { createDateFormSchema } from '../rules/schemas/forms';
+import { toYearlyDateInput } from '../rules/schemas/yearlyDateInput';
 import { deleteSpecialDate, saveSpecialDate } from '../services/specialDates';
 import type { ScreenProps } from '../types/navigation';
 

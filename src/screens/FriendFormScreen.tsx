@@ -22,10 +22,8 @@ import { useFriendDeletion } from '../hooks/useFriendDeletion';
 import { useRecordForm } from '../hooks/useRecordForm';
 import { getBirthday } from '../rules/birthdays';
 import { createBlankFriend } from '../rules/recordDefaults';
-import {
-  createFriendFormSchema,
-  toYearlyDateInput,
-} from '../rules/schemas/forms';
+import { createFriendFormSchema } from '../rules/schemas/forms';
+import { toYearlyDateInput } from '../rules/schemas/yearlyDateInput';
 import { saveFriend, updateFriend } from '../services/friends';
 import { getPhotoPath } from '../services/storage/photoFiles';
 import type { ScreenProps } from '../types/navigation';

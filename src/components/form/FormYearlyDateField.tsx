@@ -13,7 +13,7 @@ import {
   isEmptyDateInput,
   toYearlyDateInput,
   type YearlyDateInput,
-} from '../../rules/schemas/forms';
+} from '../../rules/schemas/yearlyDateInput';
 import type { FormFieldProps } from '../../types/formFields';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
