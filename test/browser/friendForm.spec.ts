@@ -95,19 +95,15 @@ test('the delete confirmation can keep a friend in memory', async ({ app }) => {
   expect(await app.listPending()).toEqual([]);
 });
 
-test('a sheet ignores the second half of a double tap', async ({
-  app,
-  page,
-}) => {
-  await page.clock.install();
+test('a sheet ignores the second half of a double tap', async ({ app }) => {
   await app.openApp({ data: buildBackupData() });
   await app.openFriend();
   await app.tapControl('Edit');
   await app.getControl('Delete this person').hover();
-  await page.clock.pauseAt(Date.now() + HOUR_MS);
-  await app.tapControl('Delete this person');
-  await app.getControl(/^Delete Removes/).click({ force: true });
-  await page.clock.resume();
+  await app.runWithPausedTimers(async () => {
+    await app.tapControl('Delete this person');
+    await app.getControl(/^Delete Removes/).click({ force: true });
+  });
 
   expect((await app.callPreview('snapshot')).friends).toHaveLength(1);
 });

@@ -59,7 +59,7 @@ test('Undo makes the friend due again', async ({ app }) => {
 
 test('a double tap does not mark the next friend', async ({ app }) => {
   await app.openApp({ data: buildBackupData({ friends: buildDueFriends(2) }) });
-  await app.getControl('Mark caught up with Person 0').dblclick({ delay: 60 });
+  await app.doubleTapControl('Mark caught up with Person 0');
 
   expect((await app.callPreview('snapshot')).catchUps).toHaveLength(1);
 });

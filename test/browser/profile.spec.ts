@@ -80,7 +80,7 @@ test('a dossier entry is deleted after confirmation', async ({ app, page }) => {
 
 test('a double tap moves a gift one status', async ({ app }) => {
   await app.openFriend('Gifts');
-  await app.getControl(/^Idea:/).dblclick({ delay: 60 });
+  await app.doubleTapControl(/^Idea:/);
 
   expect((await app.callPreview('snapshot')).giftIdeas[0].status).toBe(
     'bought',

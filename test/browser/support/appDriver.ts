@@ -48,6 +48,20 @@ export class AppDriver {
     await this.getControl(name, role).click();
   }
 
+  /** Stops the page's timers during `performTaps`, so a double tap is quick on any machine. */
+  async runWithPausedTimers(performTaps: () => Promise<void>) {
+    await this.page.clock.pauseAt(Date.now() + 60_000);
+    await performTaps();
+    await this.page.clock.resume();
+  }
+
+  async doubleTapControl(name: string | RegExp) {
+    await this.getControl(name).hover();
+    await this.runWithPausedTimers(() =>
+      this.getControl(name).dblclick({ delay: 100 }),
+    );
+  }
+
   selectTab(name: string) {
     return this.tapControl(name, 'tab');
   }
