@@ -1,7 +1,11 @@
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
+import {
+  GestureDetector,
+  useLongPressGesture,
+} from 'react-native-gesture-handler';
 
 import { useRuntime } from '../../context/runtimeContext';
 import { useToday } from '../../context/TodayProvider';
@@ -19,25 +23,48 @@ const StickyNote = ({ note }: { note: Note }) => {
   const { clock } = useRuntime();
   const today = useToday();
   const confirmDeletion = useRecordDeletion('note', deleteNote);
+  // The release that ends a long press must not also open the editor.
+  const isConfirmingRef = useRef(false);
+
+  const handleLongPress = (): void => {
+    isConfirmingRef.current = true;
+    confirmDeletion(note).then(() => {
+      isConfirmingRef.current = false;
+    });
+  };
+  const handlePress = (): void => {
+    if (!isConfirmingRef.current) {
+      navigation.navigate('NoteForm', {
+        friendId: note.friendId,
+        record: note,
+      });
+    }
+  };
+  const longPressGesture = useLongPressGesture({
+    runOnJS: true,
+    onActivate: handleLongPress,
+  });
+
   return (
     <TiltedPaper recordId={note.id} style={styles.cell}>
-      <Touchable
-        style={[styles.paper, { backgroundColor: NOTE_COLORS[note.color] }]}
-        onPress={() =>
-          navigation.navigate('NoteForm', {
-            friendId: note.friendId,
-            record: note,
-          })
-        }
-        onLongPress={() => confirmDeletion(note)}
-      >
-        <AppText font="script" size={22} numberOfLines={9} style={styles.body}>
-          {note.body}
-        </AppText>
-        <AppText size={12} style={styles.date}>
-          {formatShortDay(clock.toLocalDay(note.createdAt), today)}
-        </AppText>
-      </Touchable>
+      <GestureDetector gesture={longPressGesture} touchAction="pan-y">
+        <Touchable
+          style={[styles.paper, { backgroundColor: NOTE_COLORS[note.color] }]}
+          onPress={handlePress}
+        >
+          <AppText
+            font="script"
+            size={22}
+            numberOfLines={9}
+            style={styles.body}
+          >
+            {note.body}
+          </AppText>
+          <AppText size={12} style={styles.date}>
+            {formatShortDay(clock.toLocalDay(note.createdAt), today)}
+          </AppText>
+        </Touchable>
+      </GestureDetector>
     </TiltedPaper>
   );
 };
