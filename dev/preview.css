@@ -94,6 +94,10 @@ body {
   margin: 40px auto;
 }
 
+.system-prompt button {
+  min-height: 44px;
+}
+
 .date-input {
   min-height: 44px;
   padding: 0 12px;

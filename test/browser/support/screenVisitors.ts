@@ -1,3 +1,5 @@
+import fs from 'node:fs';
+
 import {
   buildBackupData,
   buildCatchUp,
@@ -93,6 +95,38 @@ async function visitTabs(app: AppDriver, inspect: Inspect, tabNames: string[]) {
   }
 }
 
+/** Leaves the lock on, with further prompts failing. */
+async function visitProtectedBackupSheets(app: AppDriver, inspect: Inspect) {
+  await app.enableLock();
+  await app.callPreview('set', { biometrics: 'ask' });
+  await app.selectTab('Settings');
+  await app.tapControl(/^Export a backup/);
+  await app.getField('Password').fill('sweet peas');
+  await app.getField('Repeat password').fill('sweet peas');
+  await app.tapControl('Save to a file');
+  // The unanswered prompt keeps the progress sheet open. axe skips whatever is behind a modal.
+  await app.page.locator('dialog').evaluate(prompt => {
+    prompt.close();
+    prompt.show();
+  });
+  await inspect('progress sheet');
+  const [download] = await Promise.all([
+    app.page.waitForEvent('download'),
+    app.tapControl('Match'),
+  ]);
+
+  await app.callPreview('set', { biometrics: 'pass' });
+  await app.chooseFile(
+    'Import a backup',
+    'backup.zip',
+    fs.readFileSync(await download.path()),
+  );
+  await app.getField('Password').waitFor();
+  await inspect('password sheet');
+  await app.tapControl('Cancel');
+  await app.callPreview('set', { biometrics: 'fail' });
+}
+
 export async function visitEmptyScreens(
   app: AppDriver,
   themeId: string,
@@ -152,7 +186,7 @@ export async function visitMainScreens(
   await app.getControl('Replace all data').waitFor();
   await inspect('restore confirmation');
   await app.tapControl('Cancel');
-  await app.enableLock();
+  await visitProtectedBackupSheets(app, inspect);
   await app.leaveAndReturn(60_000);
   await inspect('lock');
 }
